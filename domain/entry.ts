@@ -28,7 +28,14 @@ export const contentOf = (entry: EntryContent): EntryContent => pick(entry, CONT
 export const changedFields = (a: Partial<EntryContent>, b: Partial<EntryContent>) =>
   CONTENT_FIELDS.filter((field) => a[field] !== b[field]);
 
-export const sameContent = (a: EntryContent, b: EntryContent) => changedFields(a, b).length === 0;
+/** An entry's content, or null once it is deleted. */
+export const stateOf = (entry: EntryContent & { deleted: boolean }) =>
+  entry.deleted ? null : contentOf(entry);
+
+export const sameState = (a: EntryContent | null, b: EntryContent | null) =>
+  a && b ? changedFields(a, b).length === 0 : a === b;
+
+export const CONFLICT_MESSAGE = 'Changed by someone else';
 
 const editSchema = z.object({
   version: z.number(),

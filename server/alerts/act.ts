@@ -61,16 +61,14 @@ export async function changeAlert(tx: Queries, user: User, id: string, change: A
     .update(alerts)
     .set({ ...fields, everAssignedIds })
     .where(within(alerts, orgId, eq(alerts.id, id)));
-  await tx
-    .insert(alertEvents)
-    .values({
-      ...event,
-      id: change.actionId,
-      orgId,
-      alertId: id,
-      alertVersion: alert.version + 1,
-      actorId: user.id,
-    });
+  await tx.insert(alertEvents).values({
+    ...event,
+    id: change.actionId,
+    orgId,
+    alertId: id,
+    alertVersion: alert.version + 1,
+    actorId: user.id,
+  });
 }
 
 export async function raiseByHand(tx: Queries, { id: userId, orgId }: User, id: string, raising: Raising) {

@@ -3,8 +3,10 @@ import { pick } from 'es-toolkit';
 import type { User } from '../../domain/account';
 import {
   changedFields,
+  CONFLICT_MESSAGE,
   contentOf,
-  sameContent,
+  sameState,
+  stateOf,
   type Entry,
   type EntryAnswer,
   type EntryContent,
@@ -45,8 +47,6 @@ const unchanged = (entry: Entry | null, appliedVersion = entry?.version ?? 0) =>
 });
 
 const applied = (entry: Entry) => ({ entry, existing: false, appliedVersion: entry.version });
-
-const sameState = (a: EntryContent | null, b: EntryContent | null) => (a && b ? sameContent(a, b) : a === b);
 
 function created({ id, author, put }: EntryWrite, content: EntryContent, { memberIds, now }: Facts): Entry {
   const originalAuthor = isSupervisor(author)
@@ -103,9 +103,9 @@ export function decide(write: EntryWrite, facts: Facts): Decision {
 
   if (!mayEditEntry(author, current))
     return forbidden('Only its author or a supervisor can change this entry.');
-  if (sameState(current.deleted ? null : current, content)) return unchanged(current);
+  if (sameState(stateOf(current), content)) return unchanged(current);
   if (version !== undefined && version !== current.version) {
-    return new Refusal(409, { code: 'conflict', message: 'Changed by someone else', entry: current });
+    return new Refusal(409, { code: 'conflict', message: CONFLICT_MESSAGE, entry: current });
   }
   return applied(revised(current, content, author, facts.now));
 }

@@ -1,6 +1,6 @@
 import { compact, groupBy, uniq } from 'es-toolkit';
 
-import { contentOf, type Entry } from '../../domain/entry';
+import { stateOf, type Entry } from '../../domain/entry';
 import { placedAt } from '../../domain/fills';
 import { Refusal } from '../../domain/refusal';
 import { raiseForEntries } from '../alerts/fromEntries';
@@ -56,7 +56,7 @@ export async function writeEntries(tx: Queries, orgId: string, writes: EntryWrit
       version: entry.version,
       baseVersion: write.version ?? entry.version - 1,
       authorId: write.author.id,
-      content: entry.deleted ? null : contentOf(entry),
+      content: stateOf(entry),
       at: now,
     };
     after.set(entry.id, entry);
