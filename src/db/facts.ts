@@ -18,8 +18,10 @@ export interface Facts {
   lastSyncAt: string | null;
   /** Set while history is arriving page by page. */
   progress: { done: number; remaining: number } | null;
-  /** The API has gone unheard since it last answered. */
-  deadSpell: boolean;
+  /** The network or the API was unavailable at some point since the last successful pull. */
+  hadOutage: boolean;
+  /** The most recent sync got no valid response although the phone was online. */
+  lastSyncFailed: boolean;
   /** The server was restored from a backup, and the phone has not caught up with that yet. */
   recovering: boolean;
 }
@@ -33,7 +35,8 @@ const AT_FIRST: Facts = {
   telemetryRefreshedAt: null,
   lastSyncAt: null,
   progress: null,
-  deadSpell: false,
+  hadOutage: false,
+  lastSyncFailed: false,
   recovering: false,
 };
 

@@ -35,17 +35,18 @@ export async function noteAlertsComplete(turn: Turn, alertsRole: Role) {
 
 export async function finishPage(turn: Turn, page: Changes) {
   const { cursor, more, remaining } = page;
-  const { progress, deadSpell, recovering } = await readFacts(turn);
+  const { progress, hadOutage, recovering } = await readFacts(turn);
   await withdrawAlerts(turn, page.withdrawnAlertIds);
   if (page.organisation) await receiveOrganisation(turn, page.organisation);
-  if (deadSpell) {
+  if (hadOutage) {
     await grantOneMoreTry(turn);
     await skipBackOff(turn);
   }
   if (recovering && !more) await finishRecovery(turn, page);
   await noteFacts(turn, {
     cursor,
-    deadSpell: false,
+    hadOutage: false,
+    lastSyncFailed: false,
     ...(more
       ? { progress: { done: (progress?.done ?? 0) + page.entries.length, remaining } }
       : { progress: null, lastSyncAt: turn.now, alertsRefreshedAt: turn.now }),

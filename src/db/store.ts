@@ -37,7 +37,8 @@ const bindTo =
 
 /** One connection behind one lock: a read never sees half a write, and transactions never overlap. */
 export async function openStore(connection: SqlConnection, owner: Owner, clock: () => number) {
-  const db = drizzle(async (query, params) => ({ rows: await connection.rows(query, params) }), {
+  // The proxy driver reads `casing` only from its third argument. The second is an optional batch callback.
+  const db = drizzle(async (query, params) => ({ rows: await connection.rows(query, params) }), undefined, {
     casing: 'snake_case',
   });
   const lock = new Mutex();

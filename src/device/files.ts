@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-/** One user's folder of photos and documents. Names are relative to it. */
+/** One user's directory of photos and documents. Names are relative to it. */
 export interface FileStore {
   /** Copies in a file that a picker or the camera made, and gives its size. */
   keep(sourceUri: string, name: string): Promise<number>;
@@ -14,11 +14,11 @@ export interface FileStore {
   remove(name: string): Promise<void>;
 }
 
-export function openFolder(folderName: string): FileStore {
-  // The documents folder, because the system empties the cache folder when space is short.
-  const folder = new Directory(Paths.document, folderName);
-  folder.create({ idempotent: true });
-  const file = (name: string) => new File(folder, name);
+export function openFileStore(directoryName: string): FileStore {
+  // The documents directory, because the system empties the cache directory when space is short.
+  const directory = new Directory(Paths.document, directoryName);
+  directory.create({ idempotent: true });
+  const file = (name: string) => new File(directory, name);
 
   return {
     async keep(sourceUri, name) {
@@ -33,7 +33,7 @@ export function openFolder(folderName: string): FileStore {
       // React Native's XMLHttpRequest, which axios uses, reads a part of this shape straight from the disk.
       return uri === null ? null : ({ uri, name, type } as unknown as Blob);
     },
-    list: async () => folder.list().map((item) => item.name),
+    list: async () => directory.list().map((item) => item.name),
     async remove(name) {
       if (file(name).exists) file(name).delete();
     },

@@ -62,9 +62,9 @@ export function createSyncWorker({ connect, clock, isOnline, onSignedOut, ...par
     wanted ||= recovering;
   }
 
-  async function setBack(error: unknown) {
+  async function handleSyncError(error: unknown) {
     await repo.queue.release();
-    if (!isHalt(error)) return repo.feed.note({ deadSpell: true });
+    if (!isHalt(error)) return repo.feed.note({ hadOutage: true, lastSyncFailed: isUp() });
     if (error.status === 401) {
       lifetime.abort();
       onSignedOut(error);
@@ -81,7 +81,7 @@ export function createSyncWorker({ connect, clock, isOnline, onSignedOut, ...par
     try {
       do {
         wanted = false;
-        if (isUp() && !timeToHold()) await exchange().catch(setBack);
+        if (isUp() && !timeToHold()) await exchange().catch(handleSyncError);
         const due = isUp() ? await repo.queue.nextTryAt() : null;
         wait = timeToHold() || clamp((due ?? Infinity) - clock.now(), SECOND, INTERVAL);
       } while (wanted);
@@ -109,7 +109,7 @@ export function createSyncWorker({ connect, clock, isOnline, onSignedOut, ...par
     /** The same, without waiting for any back-off. */
     syncNow,
     async networkReturned() {
-      await repo.feed.note({ deadSpell: true });
+      await repo.feed.note({ hadOutage: true, lastSyncFailed: false });
       await syncNow();
     },
     async stop() {

@@ -1,0 +1,12 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const config = getDefaultConfig(__dirname);
+// pdf.js ships its JBIG2 and JPEG 2000 decoders as WebAssembly files.
+config.resolver.assetExts.push('wasm');
+
+module.exports = withNativeWind(config, {
+  input: './global.css',
+  inlineRem: 16,
+  disableTypeScriptGeneration: true,
+});

@@ -1,0 +1,11 @@
+declare module '*.png' {
+  const asset: number;
+  export default asset;
+}
+
+declare module 'pdfjs-dist/legacy/build/pdf.worker.mjs';
+
+declare module '*.wasm' {
+  const url: string;
+  export default url;
+}

@@ -1,0 +1,63 @@
+export const states = { synced: 'Synced', pending: 'Pending', syncing: 'Syncing', failed: 'Failed' };
+
+export const sync = {
+  alertChange: 'Your change to “{{title}}”',
+  confirmDiscard: {
+    title: 'Discard your change?',
+    message: 'It never reached the server, and cannot be brought back.',
+    action: 'Discard',
+  },
+  discard: 'Discard',
+  discarded: 'Change discarded',
+  events: {
+    saved: 'Saved on this phone',
+    edited: 'Edited on this phone',
+    deleted: 'Deleted on this phone',
+    filesChanged: 'Attachments changed',
+    unanswered: 'Could not be sent',
+    retried: 'Retried',
+    reapplied: 'Your copy re-applied',
+    discarded: 'Your change discarded',
+    requeued: 'Queued again after a server restore',
+    synced: 'Accepted by the server',
+    exhausted: 'Failed after five tries',
+    refused: 'Refused by the server',
+    conflict: 'Someone else changed it first',
+    file: 'A file could not be sent',
+  },
+  history: 'Sync history',
+  loadingHistory: 'Loading history: {{done}} of {{total}} entries',
+  newAsset: 'New asset {{code}}',
+  offline: 'You are offline',
+  offlineHome: 'Keep logging. Everything is saved on this phone and sent by itself later.',
+  retry: 'Retry',
+  sendWithoutFile: 'Send without it',
+  unreachable: 'Cannot reach the server',
+};
+
+export const home = {
+  draft: {
+    title: 'Unfinished refuel',
+    message: 'What you entered is still here, but it has not been saved.',
+  },
+  failedMessage: 'Nothing is lost: it is all still on this phone.',
+  failedTitle_one: '{{count}} change was not sent',
+  failedTitle_other: '{{count}} changes were not sent',
+  lastSync: 'Last synced: {{time}}',
+  latestEntries: 'Latest entries',
+  neverSynced: 'Not synced yet',
+  newRefuelHint: 'Pick or scan an asset',
+  openAlerts_one: '{{count}} open alert',
+  openAlerts_other: '{{count}} open alerts',
+  retryFailed: 'Retry failed',
+  review: 'Review',
+  setup: {
+    title: 'Set up your fleet',
+    addAsset: 'Add your first asset',
+    addAssetHint: 'A truck, a machine or a generator',
+    invite: 'Invite your team',
+    inviteHint: 'They join with the code {{inviteCode}}',
+  },
+  syncNow: 'Sync now',
+  todayLitres: 'Your litres today',
+};

@@ -1,0 +1,39 @@
+'use dom';
+
+import type { DOMProps } from 'expo/dom';
+import { useEffect, useEffectEvent } from 'react';
+
+export interface RenderResult {
+  pageNumber: number;
+  /** 0 if the document cannot be opened. */
+  pageCount: number;
+  /** A JPEG data URI, or null if rendering failed. */
+  imageUri: string | null;
+}
+
+interface PdfRendererProps {
+  base64: string;
+  pageNumber: number;
+  onResult: (result: RenderResult) => Promise<void>;
+  dom?: DOMProps;
+}
+
+/** Runs in a hidden web view, because pdf.js requires a canvas. */
+export default function PdfRenderer({ base64, pageNumber, onResult }: PdfRendererProps) {
+  const reportResult = useEffectEvent(onResult);
+
+  useEffect(() => {
+    let isCancelled = false;
+    void import('./renderPdfPage')
+      .then(({ renderPdfPage }) => renderPdfPage(base64, pageNumber))
+      .catch(() => ({ pageCount: 0, imageUri: null }))
+      .then((page) => {
+        if (!isCancelled) void reportResult({ ...page, pageNumber });
+      });
+    return () => {
+      isCancelled = true;
+    };
+  }, [base64, pageNumber]);
+
+  return null;
+}
