@@ -1,0 +1,11 @@
+import type { ExpoConfig } from 'expo/config';
+
+import { version } from '../package.json';
+
+export default {
+  name: 'Brimlog',
+  slug: 'brimlog-dev',
+  version,
+  platforms: ['web'],
+  web: { output: 'single', favicon: '../assets/logo.png' },
+} satisfies ExpoConfig;

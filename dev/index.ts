@@ -1,0 +1,23 @@
+import '../global.css';
+import './browser.css';
+
+import { prepareZXingModule } from 'barcode-detector';
+import { registerRootComponent } from 'expo';
+import barcodeDecoderUrl from 'zxing-wasm/reader/zxing_reader.wasm';
+
+import { createApp } from '../App';
+import { portableAdapters } from '../src/device';
+import { background } from './device/background';
+import { DateField } from './device/DateField';
+import { openFileStore } from './device/files';
+import { outlets } from './device/outlets';
+
+// By default the browser's barcode decoder is downloaded from a CDN.
+prepareZXingModule({ overrides: { locateFile: () => barcodeDecoderUrl } });
+
+// The exported build has no fixed server address: the browser tests proxy /api on the page's own origin.
+const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL ?? `${window.location.origin}/api`;
+
+registerRootComponent(
+  createApp({ ...portableAdapters, serverUrl, background, openFileStore, outlets, DateField }),
+);

@@ -1,0 +1,13 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+const path = require('node:path');
+
+const rootDirectory = path.dirname(__dirname);
+const config = getDefaultConfig(__dirname);
+config.watchFolders = [rootDirectory];
+config.resolver.assetExts.push('wasm');
+
+module.exports = withNativeWind(config, {
+  input: path.join(rootDirectory, 'global.css'),
+  disableTypeScriptGeneration: true,
+});

@@ -1,0 +1,3 @@
+import { exitWithError, runExpo } from './expo';
+
+runExpo('browser', ['export', '--platform', 'web']).catch(exitWithError);
