@@ -7,5 +7,6 @@ export default {
   slug: 'brimlog-dev',
   version,
   platforms: ['web'],
+  userInterfaceStyle: 'automatic',
   web: { output: 'single', favicon: '../assets/logo.png' },
 } satisfies ExpoConfig;

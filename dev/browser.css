@@ -19,3 +19,8 @@ textarea:focus {
 div:has(+ input[role='switch']) {
   background-color: white !important;
 }
+
+/* Tailwind's reset overrides placeholderTextColor. */
+::placeholder {
+  color: var(--placeholderTextColor) !important;
+}

@@ -3,6 +3,7 @@ import './browser.css';
 
 import { prepareZXingModule } from 'barcode-detector';
 import { registerRootComponent } from 'expo';
+import { enableScreens } from 'react-native-screens';
 import barcodeDecoderUrl from 'zxing-wasm/reader/zxing_reader.wasm';
 
 import { createApp } from '../App';
@@ -11,6 +12,9 @@ import { background } from './device/background';
 import { DateField } from './device/DateField';
 import { openFileStore } from './device/files';
 import { outlets } from './device/outlets';
+
+// Hides inactive screens, which is the default on phones.
+enableScreens();
 
 // By default the browser's barcode decoder is downloaded from a CDN.
 prepareZXingModule({ overrides: { locateFile: () => barcodeDecoderUrl } });

@@ -15,7 +15,7 @@ import { assetRoutes } from './assets/routes';
 import { attachmentRoutes } from './attachments/routes';
 import { changeRoutes } from './changes/routes';
 import { entryRoutes } from './entries/routes';
-import { answerErrors } from './http/errors';
+import { answerErrors, handleRouterError } from './http/errors';
 import { healthRoutes } from './http/health';
 import { describeRoutes } from './http/openapi';
 import type { Services } from './http/types';
@@ -40,6 +40,7 @@ export async function buildApp(services: Services) {
   const app = Fastify({
     bodyLimit: 64 * 1024,
     connectionTimeout: 2 * MINUTE,
+    frameworkErrors: handleRouterError,
     trustProxy: services.settings.TRUST_PROXY,
     logger: {
       level: services.settings.LOG_LEVEL,

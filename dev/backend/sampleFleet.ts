@@ -86,7 +86,7 @@ function buildFills(sample: SampleAsset, assetId: string, assetIndex: number) {
   return range(FILLS_PER_ASSET).map((fillIndex) => {
     const remainingFills = FILLS_PER_ASSET - 1 - fillIndex;
     const occurredAt = new Date(
-      Date.now() - remainingFills * 3 * DAY - (assetIndex + 1) * 41 * MINUTE,
+      Date.now() - remainingFills * 3 * DAY - (SAMPLE_ASSETS.length - assetIndex) * 41 * MINUTE,
     ).toISOString();
     const variation = 1 + 0.12 * Math.sin(fillIndex * 1.9 + assetIndex);
     return {

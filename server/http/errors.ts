@@ -1,5 +1,5 @@
 import { DrizzleQueryError } from 'drizzle-orm';
-import type { FastifyError, FastifyInstance } from 'fastify';
+import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 
 import { invalid, notFound, Refusal } from '../../domain/refusal';
 import { isReachable, type Database } from '../db/connect';
@@ -18,6 +18,14 @@ function requestFault({ statusCode = 500, message }: FastifyError) {
   return statusCode < 500
     ? invalid(`The request could not be read: ${message}`, undefined, 'unreadable')
     : null;
+}
+
+/** Handles errors raised by the router, such as a malformed URL, which bypass the error handler. */
+export function handleRouterError(_error: FastifyError, _request: FastifyRequest, reply: FastifyReply) {
+  const { status, body } = invalid(
+    'The request URL is malformed, or a path parameter exceeds 100 characters.',
+  );
+  return reply.status(status).send(body);
 }
 
 export function answerErrors(app: FastifyInstance, db: Database) {

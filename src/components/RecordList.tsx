@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { FlatList, View, type FlatListProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -19,6 +19,10 @@ interface RecordListProps<Row> extends Pick<
 /** A paginated list of database rows, with distinct loading, error and empty states. */
 export function RecordList<Row>({ list, header, emptyState, ...listProps }: RecordListProps<Row>) {
   const insets = useSafeAreaInsets();
+  const listRef = useRef<FlatList<Row>>(null);
+
+  // `list.name` changes with the filter.
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [list.name]);
 
   function renderPlaceholder() {
     if (list.error) return <LoadError error={list.error} onRetry={list.refetch} />;
@@ -27,8 +31,9 @@ export function RecordList<Row>({ list, header, emptyState, ...listProps }: Reco
 
   return (
     <FlatList
-      // A new filter remounts the list, which resets the scroll offset.
-      key={list.name}
+      ref={listRef}
+      // A FlatList that mounts without rows can keep an empty render window when rows arrive, so it is remounted.
+      key={list.data?.length ? 'rows' : 'empty'}
       data={list.data}
       onEndReached={list.showMore}
       onEndReachedThreshold={1.5}

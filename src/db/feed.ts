@@ -1,6 +1,6 @@
 import type { Role } from '../../domain/account';
 import type { Changes } from '../../domain/sync';
-import { receiveAlerts, withdrawAlerts, withdrawAlertsBeyond } from './alerts/cache';
+import { receiveAlerts, restartAppliedActions, withdrawAlerts, withdrawAlertsBeyond } from './alerts/cache';
 import { receiveAssets } from './assets/changes';
 import { receiveAttachments } from './attachments/changes';
 import { receiveEntries } from './entries/receive';
@@ -37,6 +37,7 @@ export async function finishPage(turn: Turn, page: Changes) {
   const { cursor, more, remaining } = page;
   const { progress, hadOutage, recovering } = await readFacts(turn);
   await withdrawAlerts(turn, page.withdrawnAlertIds);
+  if (page.alerts.length > 0) await restartAppliedActions(turn);
   if (page.organisation) await receiveOrganisation(turn, page.organisation);
   if (hadOutage) {
     await grantOneMoreTry(turn);

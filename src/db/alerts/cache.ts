@@ -1,4 +1,4 @@
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { compact, groupBy, keyBy, uniq } from 'es-toolkit';
 
 import type { Role } from '../../../domain/account';
@@ -7,6 +7,7 @@ import { maySeeAlert } from '../../../domain/permissions';
 import { currentAssetId } from '../assets/queries';
 import { addFiles, forgetBelongings, receiveAttachments } from '../attachments/changes';
 import type { AttachedFile } from '../attachments/files';
+import { restartJobs } from '../queue/attempts';
 import { enqueue, jobsWhere } from '../queue/jobs';
 import type { Outcome } from '../queue/types';
 import { alerts, jobs } from '../schema';
@@ -52,6 +53,17 @@ export async function receiveAlerts(turn: Turn, incoming: Alert[], ids = idsOf(i
   if (gone.length === 0) return;
   await turn.db.delete(alerts).where(among(id, gone));
   await forgetBelongings(turn, gone);
+}
+
+/**
+ * Restarts failed actions that the server has applied after all, from a delayed duplicate request.
+ * The server acknowledges the repeat, which completes the job.
+ */
+export function restartAppliedActions(turn: Turn) {
+  const isApplied = sql`exists (
+    select 1 from alerts, json_each(alerts.server, '$.events') event
+    where alerts.id = jobs.subject_id and event.value ->> 'id' = jobs.work ->> 'actionId')`;
+  return restartJobs(turn, and(eq(jobs.subject, 'alert'), eq(jobs.failure, 'refused'), isApplied));
 }
 
 export async function withdrawAlerts(turn: Turn, ids: string[]) {

@@ -27,6 +27,7 @@ export function RaiseAlertScreen({ route }: StackProps<'RaiseAlert'>) {
   const { submitAction, isPending } = useSubmitAlertAction({
     id,
     seenVersion: 0,
+    opensDetail: true,
     isDirty: formState.isDirty,
     successMessage: t('alerts.raised'),
   });

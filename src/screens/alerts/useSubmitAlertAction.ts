@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
@@ -13,17 +13,26 @@ interface SubmitOptions {
   seenVersion: number;
   isDirty: boolean;
   successMessage: string;
+  /** Replaces the form with the alert's detail screen instead of going back. */
+  opensDetail?: boolean;
 }
 
 /** Queues a form's action and closes the form. One `actionId` per form makes a double tap idempotent. */
-export function useSubmitAlertAction({ id, seenVersion, isDirty, successMessage }: SubmitOptions) {
+export function useSubmitAlertAction({
+  id,
+  seenVersion,
+  isDirty,
+  successMessage,
+  opensDetail,
+}: SubmitOptions) {
   const navigation = useNavigation();
   const [actionId] = useState(randomUUID);
   const allowLeaving = useLeaveGuard(isDirty);
   const { mutate, isPending } = useActOnAlert(() => {
     showToast(successMessage);
     allowLeaving();
-    if (navigation.isFocused()) navigation.goBack();
+    if (!navigation.isFocused()) return;
+    navigation.dispatch(opensDetail ? StackActions.replace('AlertDetail', { id }) : StackActions.pop());
   });
   return {
     isPending,

@@ -40,16 +40,17 @@ export function createSyncWorker({ connect, clock, isOnline, onSignedOut, ...par
   const lifetime = new AbortController();
   const isUp = () => isOnline() && !lifetime.signal.aborted;
   let running: Promise<void> | null = null;
-  let wanted = false;
-  let heldUntil = 0;
+  let isSyncRequested = false;
+  let throttlePeriod = { start: 0, end: 0 };
   let announceSave = noop;
   let cancelTimer = noop;
 
   const nextSave = () => new Promise<void>((resolve) => (announceSave = resolve));
 
-  function timeToHold() {
-    const left = heldUntil - clock.now();
-    return left > 0 && left <= LONGEST_WAIT ? left : 0;
+  /** Milliseconds left of a 429's Retry-After. A clock set back before its start ends the period. */
+  function getThrottleDelay() {
+    const now = clock.now();
+    return now >= throttlePeriod.start && now < throttlePeriod.end ? throttlePeriod.end - now : 0;
   }
 
   async function exchange() {
@@ -59,7 +60,7 @@ export function createSyncWorker({ connect, clock, isOnline, onSignedOut, ...par
     const push = async () => (recovering ? undefined : pushQueue(link, nextSave));
     await push();
     await pullChanges(link, push);
-    wanted ||= recovering;
+    isSyncRequested ||= recovering;
   }
 
   async function handleSyncError(error: unknown) {
@@ -70,9 +71,13 @@ export function createSyncWorker({ connect, clock, isOnline, onSignedOut, ...par
       onSignedOut(error);
     } else if (error.status === 410) {
       await repo.feed.beginRecovery();
-      wanted = true;
+      isSyncRequested = true;
     } else {
-      heldUntil = clock.now() + Math.min((error.retryAfterSeconds ?? 60) * SECOND, LONGEST_WAIT);
+      const start = clock.now();
+      throttlePeriod = {
+        start,
+        end: start + Math.min((error.retryAfterSeconds ?? 60) * SECOND, LONGEST_WAIT),
+      };
     }
   }
 
@@ -80,11 +85,11 @@ export function createSyncWorker({ connect, clock, isOnline, onSignedOut, ...par
     let wait = INTERVAL;
     try {
       do {
-        wanted = false;
-        if (isUp() && !timeToHold()) await exchange().catch(handleSyncError);
+        isSyncRequested = false;
+        if (isUp() && !getThrottleDelay()) await exchange().catch(handleSyncError);
         const due = isUp() ? await repo.queue.nextTryAt() : null;
-        wait = timeToHold() || clamp((due ?? Infinity) - clock.now(), SECOND, INTERVAL);
-      } while (wanted);
+        wait = getThrottleDelay() || clamp((due ?? Infinity) - clock.now(), SECOND, INTERVAL);
+      } while (isSyncRequested);
     } finally {
       running = null;
       cancelTimer();
@@ -93,7 +98,7 @@ export function createSyncWorker({ connect, clock, isOnline, onSignedOut, ...par
   }
 
   function sync() {
-    wanted = true;
+    isSyncRequested = true;
     announceSave();
     return (running ??= Promise.resolve().then(run));
   }
