@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import type { Session } from '../../domain/account';
 import type { AssetInput } from '../../domain/asset';
 import type { EntryContent } from '../../domain/entry';
 
@@ -36,3 +37,17 @@ export function buildEntry(assetId: string, overrides: Partial<EntryContent> = {
 }
 
 export const METER_FAULT = { meterReading: null, meterNotWorking: true };
+
+/** A session for tests that contact no server. */
+export const OFFLINE_SESSION = {
+  epoch: 'epoch',
+  user: {
+    id: 'user',
+    orgId: 'organisation',
+    displayName: 'Yard Supervisor',
+    role: 'supervisor',
+    active: true,
+    version: 1,
+  },
+  organisation: { id: 'organisation', version: 1 },
+} as Session;

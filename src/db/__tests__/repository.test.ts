@@ -1,23 +1,9 @@
 import { beforeEach, expect, test } from 'vitest';
 
-import type { Session } from '../../../domain/account';
 import { DAY, MINUTE } from '../../../domain/limits';
-import { formatTimeAgo } from '../../../test/support/records';
+import { formatTimeAgo, OFFLINE_SESSION } from '../../../test/support/records';
 import { TestPhone } from '../../../test/support/TestPhone';
 import { periodOfDays } from '../../utils/dates';
-
-const SESSION = {
-  epoch: 'epoch',
-  user: {
-    id: 'user',
-    orgId: 'organisation',
-    displayName: 'Yard Supervisor',
-    role: 'supervisor',
-    active: true,
-    version: 1,
-  },
-  organisation: { id: 'organisation', version: 1 },
-} as Session;
 
 let phone: TestPhone;
 let assetId: string;
@@ -26,7 +12,7 @@ const getFormContext = (occurredAt: string | null = null) =>
   phone.repo.entries.surroundingsOf({ id: 'new', assetId, occurredAt });
 
 beforeEach(async () => {
-  phone = await TestPhone.start('', SESSION);
+  phone = await TestPhone.start('', OFFLINE_SESSION);
   assetId = await phone.addAsset({ code: 'TRK-014', name: 'Grúa' });
 });
 

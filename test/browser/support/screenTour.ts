@@ -88,7 +88,7 @@ async function tourRefuel(tour: Tour) {
 }
 
 async function tourEntries(tour: Tour) {
-  const { app, inspectScreen } = tour;
+  const { app } = tour;
   await visitScreen(tour, 'entries', 'See all', /^Total/);
   await visitScreen(tour, 'entries-dates', 'Dates', 'Last month');
   await app.tapButton('Close');
