@@ -62,7 +62,10 @@ export async function buildApp(services: Services) {
   });
   answerErrors(app, services.db);
 
-  await app.register(helmet);
+  // The API serves no pages, so it needs only the strictest and shortest policy.
+  await app.register(helmet, {
+    contentSecurityPolicy: { useDefaults: false, directives: { defaultSrc: ["'none'"] } },
+  });
   // Requests carry a bearer token and no cookie, so another site's page gains nothing from being let in.
   await app.register(cors, {
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],

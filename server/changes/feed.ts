@@ -1,5 +1,6 @@
 import { and, eq, getTableName, gt, lte, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import { sortBy } from 'es-toolkit';
 
 import type { User } from '../../domain/account';
 import { maySeeAlert } from '../../domain/permissions';
@@ -9,7 +10,7 @@ import { only, within } from '../db/queries';
 import { alerts, assets, attachments, entries, organisations, users } from '../db/schema';
 import { organisationFor } from '../organisations/view';
 
-const PAGE_SIZE = 2500;
+const PAGE_SIZE = 4000;
 
 type FeedTable = PgTable & Record<'orgId' | 'seq', PgColumn>;
 
@@ -59,7 +60,8 @@ export async function readPage(db: Queries, user: User, after: number) {
   const more = size === PAGE_SIZE;
 
   return {
-    entries: entryRows,
+    // Grouping by asset lets gzip deduplicate the asset ids.
+    entries: sortBy(entryRows, ['assetId']),
     assets: assetRows,
     attachments: attachmentRows,
     users: userRows,

@@ -1,5 +1,12 @@
 import type { SqlConnection } from '../device/databases';
 
+/** Part of the first step: adds (`sign` 1) or subtracts (`sign` -1) a trigger's row in entry_totals. */
+const buildTotalsUpdate = (row: 'old' | 'new', sign: 1 | -1) => `
+    insert into entry_totals
+    select ${row}.user_id, ${sign}, ${sign} * round(${row}.litres * 10) where not ${row}.deleted
+    on conflict (user_id) do update
+    set entry_count = entry_count + excluded.entry_count, decilitres = decilitres + excluded.decilitres;`;
+
 /** A released step never changes: a new format is a new step at the end. */
 const STEPS = [
   `
@@ -15,6 +22,8 @@ const STEPS = [
     tank_litres real, tracker_id text, last_reading real, last_reading_at text, version integer not null,
     compact_code text not null, loose_code text not null, compact_name text not null);
   create index assets_by_code on assets (code);
+  create index assets_by_compact_code on assets (compact_code);
+  create index assets_by_loose_code on assets (loose_code);
   create index assets_unsent on assets (version) where version = 0;
   create table asset_aliases (id text primary key, asset_id text not null);
 
@@ -30,6 +39,19 @@ const STEPS = [
   create index entries_by_asset on entries (asset_id, placed_at, meter_reading);
   create index entries_by_sync on entries (synced_at) where synced_at is not null;
   create table restored_entries (id text primary key, entry text not null);
+
+  create table entry_totals (
+    user_id text primary key, entry_count integer not null, decilitres integer not null) without rowid;
+  create trigger total_inserted_entry after insert on entries begin
+    ${buildTotalsUpdate('new', 1)}
+  end;
+  create trigger total_updated_entry after update of user_id, litres, deleted on entries begin
+    ${buildTotalsUpdate('old', -1)}
+    ${buildTotalsUpdate('new', 1)}
+  end;
+  create trigger total_deleted_entry after delete on entries begin
+    ${buildTotalsUpdate('old', -1)}
+  end;
 
   create table alerts (
     id text primary key, version integer not null, type text not null, status text not null,

@@ -4,11 +4,11 @@ import { actOnAlert } from './alerts/cache';
 import { countOpenAlerts, findAlert, listAlerts } from './alerts/queries';
 import { addAsset, receiveAssets, receiveTelemetry } from './assets/changes';
 import { findAsset, findAssetByCode, findAssets, listAssets } from './assets/queries';
-import { markUploaded, nextUpload, removalsOf, removeAttachment } from './attachments/changes';
+import { markUploaded, listPendingUploads, removalsOf, removeAttachment } from './attachments/changes';
 import { attachmentsOf, evictFiles, heldFileNames, noteFileUse, touchFile } from './attachments/files';
 import { deleteEntry, reapplyEntry, saveEntry } from './entries/changes';
 import { fillsOf, surroundingsOf } from './entries/history';
-import { findEntry, listEntries, summaryOfDay, totalOfEntries } from './entries/queries';
+import { findEntry, listEntries, summaryOfDay, getEntryTotal } from './entries/queries';
 import { keepDraft, noteFacts, readDraft, readFacts } from './facts';
 import { finishPage, noteAlertsComplete, receiveRecords } from './feed';
 import { findMe, listPeople, receiveOrganisation, receiveUsers, seedAccount } from './people';
@@ -35,7 +35,7 @@ export async function openRepository(connection: SqlConnection, session: Session
     entries: {
       ...reads({
         list: listEntries,
-        total: totalOfEntries,
+        total: getEntryTotal,
         find: findEntry,
         summaryOfDay,
         fillsOf,
@@ -53,7 +53,7 @@ export async function openRepository(connection: SqlConnection, session: Session
       ...writes({ act: actOnAlert }),
     },
     attachments: {
-      ...reads({ of: attachmentsOf, nextUpload, removalsOf }),
+      ...reads({ of: attachmentsOf, listPendingUploads, removalsOf }),
       ...writes({ remove: removeAttachment, markUploaded }),
     },
     files: {

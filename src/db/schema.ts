@@ -79,6 +79,13 @@ export const entries = sqliteTable('entries', {
   syncedAt: text(),
 });
 
+/** Count and volume of each user's undeleted entries, maintained by triggers. */
+export const entryTotals = sqliteTable('entry_totals', {
+  userId: text().primaryKey(),
+  entryCount: integer().notNull(),
+  decilitres: integer().notNull(),
+});
+
 /** What a restored server holds, gathered in full before it is compared with the phone's entries. */
 export const restoredEntries = sqliteTable('restored_entries', {
   id: text().primaryKey(),

@@ -75,6 +75,8 @@ export async function openStore(connection: SqlConnection, owner: Owner, clock: 
 
   // "Full" flushes every commit, so a save outlives a flat battery as well as a crash.
   await connection.script('pragma journal_mode = wal; pragma synchronous = full');
+  // A 16 MB page cache: a pull inserts random UUIDs across whole indexes, which thrashes the default 2 MB.
+  await connection.script('pragma cache_size = -16000');
   await transact(() => migrate(connection));
 
   return {

@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import { compact, sortBy, uniq } from 'es-toolkit';
+import { compact, sortBy, sumBy, uniq } from 'es-toolkit';
 import { expect } from 'vitest';
 
 import { contentOf } from '../../domain/entry';
@@ -127,6 +127,12 @@ async function assertPhoneMatchesServer(state: ServerState, { phone, member }: S
   );
 }
 
+async function assertTotalMatchesServer(state: ServerState, { phone }: SimulatedUser) {
+  const liveEntries = state.entries.filter((entry) => !entry.deleted);
+  const expectedTotal = { count: liveEntries.length, litres: sumBy(liveEntries, (entry) => entry.litres) };
+  expect(await phone.repo.entries.total({}), 'running total on the phone').toEqual(expectedTotal);
+}
+
 export async function assertInvariants(server: TestServer, users: SimulatedUser[]) {
   const state = await readServerState(server, users[0].member.session.user.orgId);
   assertNothingDuplicated(state);
@@ -136,5 +142,6 @@ export async function assertInvariants(server: TestServer, users: SimulatedUser[
     await assertPhotoChangesKept(state, user, users);
     await assertAlertActionsKept(state, user);
     await assertPhoneMatchesServer(state, user);
+    await assertTotalMatchesServer(state, user);
   }
 }

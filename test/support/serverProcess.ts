@@ -10,6 +10,7 @@ export function spawnServer(environment: Record<string, string>) {
     env: { ...process.env, ...environment, TZ: 'UTC', LOG_LEVEL: 'info' },
   });
   const exitCode = once(child, 'close').then(([code]) => code);
+  process.once('exit', () => child.kill());
   let output = '';
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => (output += chunk));
 

@@ -119,3 +119,10 @@ test('correcting a rejected entry sends it again', async ({ phone, asset, superv
   await phone.sync();
   expect(await supervisor.listEntries()).toMatchObject([{ litres: 40, version: 1 }]);
 });
+
+test('the total of synced entries excludes unsent ones', async ({ phone, asset }) => {
+  await phone.saveEntry(asset.id, { litres: 10.1 });
+  await phone.sync();
+  await phone.saveEntry(asset.id, { litres: 20.2 });
+  expect(await phone.repo.entries.total({ state: 'synced' })).toEqual({ count: 1, litres: 10.1 });
+});

@@ -84,16 +84,13 @@ export async function receiveAttachments(turn: Turn, incoming: Attachment[]) {
   for (const attachment of unwanted) await queueRemoval(turn, attachment);
 }
 
-export async function nextUpload({ db }: Turn, jobId: number) {
-  const waiting = and(eq(attachments.addJobId, jobId), eq(attachments.uploaded, false));
-  return (
-    await db
-      .select()
-      .from(attachments)
-      .where(waiting)
-      .orderBy(sql`rowid`)
-      .limit(1)
-  )[0];
+export function listPendingUploads({ db }: Turn, jobId: number) {
+  const isPending = and(eq(attachments.addJobId, jobId), eq(attachments.uploaded, false));
+  return db
+    .select()
+    .from(attachments)
+    .where(isPending)
+    .orderBy(sql`rowid`);
 }
 
 /** Progress earns a job its attempts back, so many photos can cross a link that keeps dropping. */

@@ -1,10 +1,11 @@
 import { and, desc, eq, gte, inArray, isNotNull, lt, not, or, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import { without } from 'es-toolkit';
 
 import { attachmentsOf } from '../attachments/files';
 import { countUnsent, isFirstJobOf } from '../queue/jobs';
-import type { SyncState } from '../queue/types';
-import { assets, entries, jobs, syncLog, users } from '../schema';
+import { SYNC_STATES, type SyncState } from '../queue/types';
+import { assets, entries, entryTotals, jobs, syncLog, users } from '../schema';
 import type { Turn } from '../store';
 
 export type EntryView = Awaited<ReturnType<typeof listEntries>>[number];
@@ -27,19 +28,23 @@ const isLive = eq(entries.deleted, false);
 const during = (column: SQLiteColumn, { from, until }: Period) =>
   and(from ? gte(column, from) : undefined, until ? lt(column, until) : undefined);
 
-function inState({ db }: Turn, state: SyncState): SQL {
-  const queued = db.select({ id: jobs.subjectId }).from(jobs);
-  if (state === 'synced') return not(inArray(entries.id, queued));
-  return inArray(entries.id, queued.where(and(eq(jobs.state, state), isFirstJobOf(jobs.subjectId))));
+function buildStateCondition({ db }: Turn, state: SyncState): SQL {
+  const queuedIds = db.select({ id: jobs.subjectId }).from(jobs);
+  if (state === 'synced') return not(inArray(entries.id, queuedIds));
+  return inArray(entries.id, queuedIds.where(and(eq(jobs.state, state), isFirstJobOf(jobs.subjectId))));
 }
 
-const matching = (turn: Turn, { state, assetId, userId, ...period }: EntryFilter) =>
-  and(
-    state && inState(turn, state),
+function buildFilterCondition(turn: Turn, { state, assetId, userId, ...period }: EntryFilter) {
+  // A unary plus keeps SQLite off the user index when the asset or the queue is more selective.
+  const hasSelectiveFilter = assetId || (state && state !== 'synced');
+  const userColumn = hasSelectiveFilter ? sql`+${entries.userId}` : sql`${entries.userId}`;
+  return and(
+    state && buildStateCondition(turn, state),
     assetId ? eq(entries.assetId, assetId) : undefined,
-    userId ? eq(entries.userId, userId) : undefined,
+    userId ? eq(userColumn, userId) : undefined,
     during(entries.occurredAt, period),
   );
+}
 
 const views = ({ db }: Turn) =>
   db
@@ -59,16 +64,52 @@ const isShown = or(isLive, isNotNull(jobs.id));
 
 export const listEntries = (turn: Turn, filter: EntryFilter, limit = -1) =>
   views(turn)
-    .where(and(matching(turn, filter), isShown))
+    .where(and(buildFilterCondition(turn, filter), isShown))
     .orderBy(desc(entries.occurredAt), desc(entries.meterReading))
     .limit(limit);
 
-export async function totalOfEntries(turn: Turn, filter: EntryFilter) {
-  const [total] = await turn.db
-    .select({ count: sql<number>`count(*)`, litres: sql<number>`round(total(litres), 1)` })
+/** Integer decilitres keep sums and differences exact. */
+interface Sum {
+  count: number;
+  decilitres: number;
+}
+
+const EMPTY_SUM: Sum = { count: 0, decilitres: 0 };
+
+async function sumMatchingRows(turn: Turn, filter: EntryFilter): Promise<Sum> {
+  const [sum = EMPTY_SUM] = await turn.db
+    .select({ count: sql<number>`count(*)`, decilitres: sql<number>`total(round(litres * 10))` })
     .from(entries)
-    .where(and(matching(turn, filter), isLive));
-  return total ?? { count: 0, litres: 0 };
+    .where(and(buildFilterCondition(turn, filter), isLive));
+  return sum;
+}
+
+async function readRunningSum({ db }: Turn, userId: string | undefined): Promise<Sum> {
+  const [sum = EMPTY_SUM] = await db
+    .select({ count: sql<number>`total(entry_count)`, decilitres: sql<number>`total(decilitres)` })
+    .from(entryTotals)
+    .where(userId ? eq(entryTotals.userId, userId) : undefined);
+  return sum;
+}
+
+/** Never scans all entries: broad filters use the running totals, and "synced" subtracts the queue. */
+async function sumEntries(turn: Turn, filter: EntryFilter): Promise<Sum> {
+  const { state, assetId, from, until, userId } = filter;
+  if (state !== 'synced')
+    return state || assetId || from || until ? sumMatchingRows(turn, filter) : readRunningSum(turn, userId);
+
+  let { count, decilitres } = await sumEntries(turn, { ...filter, state: undefined });
+  for (const unsentState of without(SYNC_STATES, 'synced')) {
+    const unsent = await sumMatchingRows(turn, { ...filter, state: unsentState });
+    count -= unsent.count;
+    decilitres -= unsent.decilitres;
+  }
+  return { count, decilitres };
+}
+
+export async function getEntryTotal(turn: Turn, filter: EntryFilter) {
+  const { count, decilitres } = await sumEntries(turn, filter);
+  return { count, litres: decilitres / 10 };
 }
 
 export async function findEntry(turn: Turn, id: string) {
@@ -95,7 +136,7 @@ export async function summaryOfDay(turn: Turn, day: Period) {
   const [synced] = await db
     .select({ count: sql<number>`count(*)` })
     .from(entries)
-    .where(and(ofTheDay, isLive, inState(turn, 'synced')));
-  const { litres } = await totalOfEntries(turn, { ...day, userId });
+    .where(and(ofTheDay, isLive, buildStateCondition(turn, 'synced')));
+  const { litres } = await getEntryTotal(turn, { ...day, userId });
   return { litres, counts: { synced: synced?.count ?? 0, ...(await countUnsent(turn)) } };
 }

@@ -1,4 +1,4 @@
-import { chunk, keyBy } from 'es-toolkit';
+import { chunk, keyBy, sortBy } from 'es-toolkit';
 
 import { Refusal } from '../../../domain/refusal';
 import { Unreachable } from '../../api/client';
@@ -9,8 +9,8 @@ const BATCH_SIZE = 200;
 
 type PutJob = Job & { work: Extract<Work, { kind: 'putEntry' }> };
 
-/** Jobs that travel in one request. */
-export interface Parcel {
+/** One HTTP request and the jobs that it sends. */
+export interface JobRequest {
   jobs: Job[];
   send: (link: Link) => Promise<Outcome[]>;
 }
@@ -40,7 +40,7 @@ const refused = (job: Job, { status, body }: Refusal): Outcome => ({
   rejection: { failure: status === 409 ? 'conflict' : 'refused', lastError: body.message },
 });
 
-const alone = (job: Job): Parcel => ({
+const buildSingleRequest = (job: Job): JobRequest => ({
   jobs: [job],
   async send(link) {
     try {
@@ -52,7 +52,7 @@ const alone = (job: Job): Parcel => ({
   },
 });
 
-const batch = (jobs: PutJob[]): Parcel => ({
+const buildBatchRequest = (jobs: PutJob[]): JobRequest => ({
   jobs,
   async send({ api }) {
     const entries = jobs.map((job) => ({ id: job.subjectId, ...job.work.body, version: job.baseVersion }));
@@ -65,8 +65,12 @@ const batch = (jobs: PutJob[]): Parcel => ({
   },
 });
 
-export function parcelsOf(jobs: Job[]): Parcel[] {
-  const puts = jobs.filter(isPut);
-  if (puts.length < 2) return jobs.map(alone);
-  return [...jobs.filter((job) => !isPut(job)).map(alone), ...chunk(puts, BATCH_SIZE).map(batch)];
+export function buildRequests(jobs: Job[]): JobRequest[] {
+  // Grouping by asset lets gzip deduplicate the asset ids, and keeps each asset's fills in order.
+  const puts = sortBy(jobs.filter(isPut), ['assetId', 'id']);
+  if (puts.length < 2) return jobs.map(buildSingleRequest);
+  return [
+    ...jobs.filter((job) => !isPut(job)).map(buildSingleRequest),
+    ...chunk(puts, BATCH_SIZE).map(buildBatchRequest),
+  ];
 }

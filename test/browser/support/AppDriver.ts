@@ -1,4 +1,10 @@
-import { expect as baseExpect, type Browser, type BrowserContextOptions, type Page } from '@playwright/test';
+import {
+  expect as baseExpect,
+  type Browser,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type Page,
+} from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 
 import type { Session } from '../../../domain/account';
@@ -16,7 +22,7 @@ export interface LaunchOptions extends BrowserContextOptions {
   theme?: 'dark' | 'light';
 }
 
-const PHONE_OPTIONS: BrowserContextOptions = {
+export const PHONE_OPTIONS: BrowserContextOptions = {
   viewport: { width: 390, height: 844 },
   locale: 'en-AU',
   timezoneId: 'Australia/Darwin',
@@ -36,25 +42,35 @@ export class AppDriver {
     page.on('pageerror', (error) => this.uncaughtErrors.push(error));
   }
 
-  /** Opens a fresh installation, signed in if `session` is given. */
+  /** Creates a fresh installation in a new context of `browser`. */
   static async launch(
     browser: Browser,
     serverUrl: string,
     session?: Session,
-    { theme = 'dark', ...contextOptions }: LaunchOptions = {},
+    { theme, ...contextOptions }: LaunchOptions = {},
   ) {
+    return AppDriver.install(
+      await browser.newContext({ ...PHONE_OPTIONS, ...contextOptions }),
+      serverUrl,
+      session,
+      theme,
+    );
+  }
+
+  /** Creates a fresh installation in `context`, signed in if `session` is given. */
+  static async install(context: BrowserContext, serverUrl: string, session?: Session, theme = 'dark') {
     const proxy = await startFaultProxy(serverUrl, serveBuildFile);
-    const stores = {
+    const initialStores = {
       'brimlog.signIn': { session: session ?? null, serverUrl: proxy.apiUrl },
       'brimlog.settings': { theme },
     };
-    const localStorage = Object.entries(stores).map(([name, state]) => ({
-      name,
-      value: JSON.stringify({ state, version: 1 }),
-    }));
-    const storageState = { cookies: [], origins: [{ origin: proxy.origin, localStorage }] };
-    const context = await browser.newContext({ ...PHONE_OPTIONS, ...contextOptions, storageState });
-    return new AppDriver(await context.newPage(), proxy);
+    const page = await context.newPage();
+    await page.addInitScript((stores) => {
+      if (location.protocol !== 'http:' || localStorage.length > 0) return;
+      for (const [name, state] of Object.entries(stores))
+        localStorage.setItem(name, JSON.stringify({ state, version: 1 }));
+    }, initialStores);
+    return new AppDriver(page, proxy);
   }
 
   async start() {
