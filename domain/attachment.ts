@@ -18,6 +18,11 @@ export type Mime = z.infer<typeof mimeSchema>;
 
 export const EXTENSION = { 'image/jpeg': 'jpg', 'image/png': 'png', 'application/pdf': 'pdf' } as const;
 
+export const PDF_HEADER_SEARCH_BYTES = 1024;
+
+/** `leadingBytes` is a Latin-1 string. Some generators emit a BOM or whitespace before the header, and readers accept that. */
+export const hasPdfHeader = (leadingBytes: string) => /^(?:\xef\xbb\xbf|\s)*%PDF-/.test(leadingBytes);
+
 export const attachmentSchema = z.object({
   id: z.string(),
   orgId: z.string(),

@@ -17,7 +17,7 @@ export interface Interval {
   rate: number;
 }
 
-export const rateOf = (litres: number, usage: number, unit: MeterUnit) =>
+const computeRate = (litres: number, usage: number, unit: MeterUnit) =>
   (litres * (unit === 'km' ? 100 : 1)) / usage;
 
 export const isBelievable = (rate: number, typical: number) =>
@@ -36,7 +36,7 @@ export function fullToFull(fills: Fill[], unit: MeterUnit): Interval[] {
     if (!fill.isFullTank) continue;
     if (start !== null && reading > start) {
       const usage = reading - start;
-      intervals.push({ closedBy: fill, litres, usage, rate: rateOf(litres, usage, unit) });
+      intervals.push({ closedBy: fill, litres, usage, rate: computeRate(litres, usage, unit) });
     }
     start = reading;
     litres = 0;
@@ -47,7 +47,7 @@ export function fullToFull(fills: Fill[], unit: MeterUnit): Interval[] {
 export function together(intervals: Interval[], unit: MeterUnit) {
   const litres = sumBy(intervals, (interval) => interval.litres);
   const usage = sumBy(intervals, (interval) => interval.usage);
-  return { litres, usage, rate: rateOf(litres, usage, unit) };
+  return { litres, usage, rate: computeRate(litres, usage, unit) };
 }
 
 export interface Consumption {

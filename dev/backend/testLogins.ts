@@ -17,7 +17,7 @@ export type Team = Record<keyof typeof TEST_LOGINS, Account>;
 const connectApi = (baseURL: string, token?: string) =>
   createApi(createHttpClient({ baseURL, proxy: false }), { token });
 
-export const connectAccount = (serverUrl: string, session: Session) => ({
+const connectAccount = (serverUrl: string, session: Session) => ({
   session,
   api: connectApi(serverUrl, session.token),
 });

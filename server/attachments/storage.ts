@@ -7,16 +7,24 @@ import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import sharp from 'sharp';
 
+import { hasPdfHeader, PDF_HEADER_SEARCH_BYTES } from '../../domain/attachment';
+
 const PREVIEW_EDGE = 320;
 const SIGNATURE_BYTES = 4100;
 
 export type Storage = Awaited<ReturnType<typeof openStorage>>;
 
-async function flushFolder(folder: string) {
-  // Windows cannot flush a folder, and its file system needs no such step.
+async function syncDirectory(directory: string) {
+  // Windows cannot flush a directory, and its file system needs no such step.
   if (process.platform === 'win32') return;
-  const handle = await open(folder);
+  const handle = await open(directory);
   await handle.sync().finally(() => handle.close());
+}
+
+async function detectMimeType(head: Buffer) {
+  if (hasPdfHeader(head.toString('latin1', 0, PDF_HEADER_SEARCH_BYTES))) return 'application/pdf';
+  const fileType = await fileTypeFromBuffer(head).catch(() => undefined);
+  return fileType?.mime;
 }
 
 export async function openStorage(root: string) {
@@ -25,10 +33,10 @@ export async function openStorage(root: string) {
   const locate = (storagePath: string) => path.join(root, storagePath);
 
   return {
-    /** Streams a file to disk under a name of our own, and resolves once it would survive a power cut. */
+    /** Streams `source` to a generated path, and resolves after the file and its directory are fsynced. */
     async receive(orgId: string, source: Readable) {
       const storagePath = `${orgId}/${randomUUID()}`;
-      if (await mkdir(locate(orgId), { recursive: true })) await flushFolder(root);
+      if (await mkdir(locate(orgId), { recursive: true })) await syncDirectory(root);
 
       const hash = createHash('sha256');
       let head = Buffer.alloc(0);
@@ -42,13 +50,18 @@ export async function openStorage(root: string) {
       const file = createWriteStream(locate(storagePath), { flush: true, mode: 0o640 });
       try {
         await pipeline(source, inspect, file);
-        await flushFolder(locate(orgId));
+        await syncDirectory(locate(orgId));
       } catch (error) {
         await this.discard(storagePath);
         throw error;
       }
-      const type = await fileTypeFromBuffer(head).catch(() => undefined);
-      return { storagePath, bytes: file.bytesWritten, sha256: hash.digest('hex'), mime: type?.mime };
+
+      return {
+        storagePath,
+        bytes: file.bytesWritten,
+        sha256: hash.digest('hex'),
+        mime: await detectMimeType(head),
+      };
     },
 
     discard: (storagePath: string) => rm(locate(storagePath), { force: true }),

@@ -4,7 +4,7 @@ import { Image, StyleSheet, View } from 'react-native';
 import backdropTile from '../../assets/backdrop.png';
 
 const styles = StyleSheet.create({
-  tile: { position: 'absolute', width: '100%', height: '100%', opacity: 0.07 },
+  tile: { position: 'absolute', width: '100%', height: '100%', opacity: 0.055 },
 });
 
 export function Backdrop({ children }: PropsWithChildren) {

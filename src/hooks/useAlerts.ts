@@ -11,3 +11,7 @@ export const useOpenAlerts = () => useStored(['openAlerts'], (repo) => repo.aler
 
 export const useActOnAlert = (onSuccess: () => void) =>
   useChange(({ repo }, deed: AlertDeed) => repo.alerts.act(deed), { onSuccess });
+
+export const useAssetAlerts = (assetId: string, limit: number) =>
+  useStored(['assetAlerts', assetId, limit], (repo) => repo.alerts.list({ assetId, unresolved: true }, limit))
+    .data;

@@ -18,12 +18,7 @@ export function NavigationRoot({
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
   const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: palette.background } };
   return (
-    <NavigationContainer
-      theme={theme}
-      initialState={initialState}
-      onReady={hideSplashScreen}
-      documentTitle={{ enabled: false }}
-    >
+    <NavigationContainer theme={theme} initialState={initialState} onReady={hideSplashScreen}>
       {children}
     </NavigationContainer>
   );

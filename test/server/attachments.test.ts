@@ -28,6 +28,11 @@ test.for(['', '<svg onload="alert(1)"/>', 'GIF89a'])(
   },
 );
 
+test.for(['\ufeff', '\r\n  '])('a PDF that starts with %j is accepted', async (prefix, { operator }) => {
+  const { body } = await operator.uploadFile(randomUUID(), Buffer.concat([Buffer.from(prefix), buildPdf()]));
+  expect(body.mime).toBe('application/pdf');
+});
+
 test('an oversized file is rejected and not stored', async ({ server, operator }) => {
   const response = await operator.uploadFile(randomUUID(), buildJpegBytes(MAX_FILE_BYTES + 1));
   expect(response).toMatchObject({ status: 413, body: { message: 'A file can be at most 20 MB.' } });

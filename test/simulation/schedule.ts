@@ -14,7 +14,7 @@ import { DAY, MINUTE } from '../../domain/limits';
 import { FAULTS, type NetworkFault } from './FaultyNetwork';
 import { USER_ACTIONS, type UserAction } from './userActions';
 
-export const PHONE_COUNT = 3;
+const PHONE_COUNT = 3;
 
 export type Step = { phoneIndex: number } & (
   | { type: 'userAction'; action: UserAction; targetIndex: number }

@@ -40,11 +40,11 @@ export async function startTestServer(
     database,
     mail,
     environment,
-    async stop({ keepDatabase = false } = {}) {
+    async stop() {
       app.server.closeAllConnections();
       await Promise.all([app.close(), db.$client.end(), mail.close()]);
       await rm(storageDirectory, { recursive: true, force: true });
-      if (!keepDatabase) await database.drop();
+      await database.drop();
     },
   };
 }

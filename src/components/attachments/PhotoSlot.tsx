@@ -27,6 +27,7 @@ export function PhotoSlot({ kind, file, picker, onRemove }: PhotoSlotProps) {
           <View>
             <Thumbnail
               file={file}
+              hasCaption={false}
               onPress={() => navigation.navigate('Viewer', { file, canRemove: false })}
             />
             <View className="flex-row flex-wrap">

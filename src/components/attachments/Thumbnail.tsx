@@ -36,7 +36,13 @@ function Preview({ file }: { file: AttachedFile }) {
   );
 }
 
-export function Thumbnail({ file, onPress }: { file: AttachedFile; onPress: () => void }) {
+interface ThumbnailProps {
+  file: AttachedFile;
+  onPress: () => void;
+  hasCaption?: boolean;
+}
+
+export function Thumbnail({ file, onPress, hasCaption = true }: ThumbnailProps) {
   const { t } = useTranslation();
   const uploadFraction = useSyncStatus((status) => status.uploads[file.id]);
   const title = getAttachmentTitle(file);
@@ -49,14 +55,16 @@ export function Thumbnail({ file, onPress }: { file: AttachedFile; onPress: () =
       <View className="h-28 items-center justify-center gap-1 bg-well">
         <Preview file={file} />
       </View>
-      <View className="gap-1.5 px-2.5 py-2">
-        <AppText variant="label" numberOfLines={1}>
-          {title}
-        </AppText>
-        {uploadFraction !== undefined && (
-          <ProgressBar label={t('photos.uploading')} fraction={uploadFraction} color="blue" />
-        )}
-      </View>
+      {hasCaption && (
+        <View className="gap-1.5 px-2.5 py-2">
+          <AppText variant="label" numberOfLines={1}>
+            {title}
+          </AppText>
+          {uploadFraction !== undefined && (
+            <ProgressBar label={t('photos.uploading')} fraction={uploadFraction} color="blue" />
+          )}
+        </View>
+      )}
     </Touchable>
   );
 }

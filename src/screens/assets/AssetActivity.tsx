@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AlertListItem } from '../../components/alerts/AlertListItem';
@@ -7,33 +7,49 @@ import { CardList } from '../../components/Card';
 import { EntryListItem } from '../../components/entries/EntryListItem';
 import { MenuRow } from '../../components/Menu';
 import { Section } from '../../components/Section';
-import { useAlerts } from '../../hooks/useAlerts';
+import { useAssetAlerts } from '../../hooks/useAlerts';
 import { useAssetEntries } from '../../hooks/useEntries';
 
-const INITIAL_ENTRY_COUNT = 5;
-const ENTRY_COUNT_STEP = 20;
+const ROW_COUNT_STEP = 20;
+
+/** Limits an inline list. Query `queryLimit` rows: the extra one indicates that more exist. */
+function useExpandableList(initialRowCount: number) {
+  const { t } = useTranslation();
+  const [rowCount, setRowCount] = useState(initialRowCount);
+  const renderRows = (rows: ReactNode[]) => (
+    <>
+      {rows.slice(0, rowCount)}
+      {rows.length > rowCount && (
+        <Button
+          variant="secondary"
+          label={t('common.showMore')}
+          onPress={() => setRowCount(rowCount + ROW_COUNT_STEP)}
+        />
+      )}
+    </>
+  );
+  return { queryLimit: rowCount + 1, renderRows };
+}
 
 /** An asset's unresolved alerts and its recent entries by all users. */
 export function AssetActivity({ assetId }: { assetId: string }) {
   const { t } = useTranslation();
-  const [entryLimit, setEntryLimit] = useState(INITIAL_ENTRY_COUNT);
-  const alerts = useAlerts({ assetId, unresolved: true }).data ?? [];
-  // One extra row indicates whether more entries exist.
-  const entries = useAssetEntries(assetId, entryLimit + 1);
-  if (!entries) return null;
+  const alertList = useExpandableList(3);
+  const entryList = useExpandableList(5);
+  const alerts = useAssetAlerts(assetId, alertList.queryLimit);
+  const entries = useAssetEntries(assetId, entryList.queryLimit);
+  if (!alerts || !entries) return null;
   return (
     <>
       {alerts.length > 0 && (
         <Section title={t('assets.openAlerts')}>
-          {alerts.map((item) => (
-            <AlertListItem key={item.alert.id} item={item} />
-          ))}
+          {alertList.renderRows(alerts.map((item) => <AlertListItem key={item.alert.id} item={item} />))}
         </Section>
       )}
       <Section title={t('assets.recentEntries')}>
-        {entries.slice(0, entryLimit).map((item) => (
-          <EntryListItem key={item.entry.id} item={item} showsAuthor />
-        ))}
+        {entryList.renderRows(
+          entries.map((item) => <EntryListItem key={item.entry.id} item={item} showsAuthor />),
+        )}
         {entries.length === 0 && (
           <CardList>
             <MenuRow
@@ -43,13 +59,6 @@ export function AssetActivity({ assetId }: { assetId: string }) {
               description={t('assets.noEntriesHint')}
             />
           </CardList>
-        )}
-        {entries.length > entryLimit && (
-          <Button
-            variant="secondary"
-            label={t('common.showMore')}
-            onPress={() => setEntryLimit(entryLimit + ENTRY_COUNT_STEP)}
-          />
         )}
       </Section>
     </>

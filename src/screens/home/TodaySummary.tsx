@@ -15,6 +15,8 @@ import { formatMoment } from '../../utils/dates';
 import { formatLitres, formatNumber } from '../../utils/numbers';
 
 const LOADING_PLACEHOLDER = '–';
+/** The character count that fits a 320 dp screen at the largest text style. */
+const MAX_HERO_LENGTH = 9;
 
 function StateCount({ state, count }: { state: SyncState; count: number | undefined }) {
   const { t } = useTranslation();
@@ -45,6 +47,7 @@ export function TodaySummary() {
   const today = useToday();
   const lastSyncAt = useFacts()?.lastSyncAt;
   const syncNow = useSyncNow();
+  const litresText = today ? formatLitres(today.litres) : LOADING_PLACEHOLDER;
   return (
     <GradientCard gradient="blue" className="rounded-hero px-4 pt-4">
       <View className="flex-row items-center gap-3.5 pb-3">
@@ -53,8 +56,13 @@ export function TodaySummary() {
           <AppText variant="label" tone="white">
             {t('home.todayLitres')}
           </AppText>
-          <AppText variant="hero" tone="white" numberOfLines={1} adjustsFontSizeToFit>
-            {today ? formatLitres(today.litres) : LOADING_PLACEHOLDER}
+          <AppText
+            variant={litresText.length > MAX_HERO_LENGTH ? 'display' : 'hero'}
+            tone="white"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
+            {litresText}
           </AppText>
         </View>
       </View>

@@ -11,12 +11,15 @@ import { SearchField } from '../../components/form/SearchField';
 import { RecordList } from '../../components/RecordList';
 import { PAGE_CLASS, Screen } from '../../components/Screen';
 import { useAssets, useAssetWithCode } from '../../hooks/useAssets';
+import { useWorkspace } from '../../hooks/useWorkspace';
 import type { StackProps } from '../../navigation/types';
 import { useOpenRefuel } from '../../navigation/useOpenRefuel';
+import { showError } from '../../store/prompts';
 import { RecentAssets } from './RecentAssets';
 
 export function AssetPickerScreen({ navigation, route }: StackProps<'AssetPicker'>) {
   const { t } = useTranslation();
+  const { repo } = useWorkspace();
   const openRefuel = useOpenRefuel();
   const [typedSearch, setTypedSearch] = useState('');
   const unmatchedScan = route.params?.unmatchedScan;
@@ -29,8 +32,10 @@ export function AssetPickerScreen({ navigation, route }: StackProps<'AssetPicker
     setTypedSearch(value);
   }
 
-  function openExactMatch() {
-    if (exactMatch && !exactMatch.archived) openRefuel(exactMatch);
+  // Queries again, because `exactMatch` can still hold the result for the previous keystroke.
+  async function openExactMatch() {
+    const asset = await repo.assets.findByCode(search);
+    if (asset && !asset.archived) openRefuel(asset);
   }
 
   const emptyState = exactMatch?.archived ? (
@@ -54,7 +59,11 @@ export function AssetPickerScreen({ navigation, route }: StackProps<'AssetPicker
     <Screen title={t('refuel.chooseAsset')}>
       <View className={`${PAGE_CLASS} flex-row gap-2 px-4 pb-2 pt-4`}>
         <View className="flex-1">
-          <SearchField value={search} onChange={changeSearch} onSubmit={openExactMatch} />
+          <SearchField
+            value={search}
+            onChange={changeSearch}
+            onSubmit={() => openExactMatch().catch(showError)}
+          />
         </View>
         <Button icon="qrcode" label={t('scanner.scan')} onPress={() => navigation.navigate('Scanner')} />
       </View>

@@ -3,6 +3,8 @@
 import type { DOMProps } from 'expo/dom';
 import { useEffect, useEffectEvent } from 'react';
 
+import { renderPdfPage } from './renderPdfPage';
+
 export interface RenderResult {
   pageNumber: number;
   /** 0 if the document cannot be opened. */
@@ -24,8 +26,7 @@ export default function PdfRenderer({ base64, pageNumber, onResult }: PdfRendere
 
   useEffect(() => {
     let isCancelled = false;
-    void import('./renderPdfPage')
-      .then(({ renderPdfPage }) => renderPdfPage(base64, pageNumber))
+    void renderPdfPage(base64, pageNumber)
       .catch(() => ({ pageCount: 0, imageUri: null }))
       .then((page) => {
         if (!isCancelled) void reportResult({ ...page, pageNumber });

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { lazy, Suspense, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,8 +8,10 @@ import { IconButton } from '../../components/Button';
 import { Spinner } from '../../components/Spinner';
 import type { AttachedFile } from '../../db/attachments/files';
 import { useFileBase64 } from '../../hooks/useAttachments';
-import PdfRenderer, { type RenderResult } from './PdfRenderer';
+import type { RenderResult } from './PdfRenderer';
 import { ZoomableImage } from './ZoomableImage';
+
+const PdfRenderer = lazy(() => import('./PdfRenderer'));
 
 /** Displays one page at a time as an image, so that photos and PDFs share the zoom gestures. */
 export function PdfViewer({ file }: { file: AttachedFile }) {
@@ -25,7 +27,13 @@ export function PdfViewer({ file }: { file: AttachedFile }) {
     <View className="flex-1">
       <View aria-hidden className="absolute h-0.5 w-0.5 overflow-hidden">
         {base64 && (
-          <PdfRenderer base64={base64} pageNumber={pageNumber} onResult={async (value) => setResult(value)} />
+          <Suspense>
+            <PdfRenderer
+              base64={base64}
+              pageNumber={pageNumber}
+              onResult={async (value) => setResult(value)}
+            />
+          </Suspense>
         )}
       </View>
       {imageUri ? (

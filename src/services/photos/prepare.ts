@@ -2,7 +2,13 @@ import dayjs from 'dayjs';
 import { compact } from 'es-toolkit';
 import { t } from 'i18next';
 
-import { FILE_SIZE_RULE, FILE_TYPE_RULE, MAX_FILE_BYTES } from '../../../domain/attachment';
+import {
+  FILE_SIZE_RULE,
+  FILE_TYPE_RULE,
+  hasPdfHeader,
+  MAX_FILE_BYTES,
+  PDF_HEADER_SEARCH_BYTES,
+} from '../../../domain/attachment';
 import { instant, type Position } from '../../../domain/fields';
 import { LIMITS } from '../../../domain/limits';
 import { invalid } from '../../../domain/refusal';
@@ -15,7 +21,6 @@ import { formatPosition } from '../../utils/position';
 import { layOutStamp, PHOTO_QUALITIES, shrunkTo, type PhotoQuality, type StampLayout } from './layout';
 
 const WORKING_QUALITY = 0.95;
-const PDF_SIGNATURE_BASE64 = 'JVBERi';
 
 export interface Stamp extends StampLayout {
   uri: string;
@@ -113,7 +118,7 @@ export async function preparePdf(files: FileStore, { uri, name, size = 0 }: Pick
   };
   return keep(files, uri, described, async (bytes) => {
     if (bytes > MAX_FILE_BYTES) throw invalid(FILE_SIZE_RULE);
-    if (!(await files.base64(fileNameOf(file))).startsWith(PDF_SIGNATURE_BASE64))
-      throw invalid(FILE_TYPE_RULE);
+    const base64 = await files.base64(fileNameOf(file));
+    if (!hasPdfHeader(atob(base64.slice(0, PDF_HEADER_SEARCH_BYTES)))) throw invalid(FILE_TYPE_RULE);
   });
 }

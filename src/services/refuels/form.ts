@@ -12,12 +12,16 @@ import { MINUTE } from '../../../domain/limits';
 import { readTypedNumber } from '../../../domain/typedNumber';
 import type { RefuelDraft } from '../../db/entries/draft';
 
-/** A field's text as the number that `rule` accepts. */
-export const typedNumber = (rule: z.ZodType<number, number>, decimalMark: string, whenEmpty: string) =>
+/** Returns a schema that parses a text input into a number and validates it with `rule`. */
+const createNumberInputSchema = (
+  rule: z.ZodType<number, number>,
+  decimalMark: string,
+  requiredMessage: string,
+) =>
   z
     .string()
     .trim()
-    .min(1, { error: whenEmpty, abort: true })
+    .min(1, { error: requiredMessage, abort: true })
     .transform((typed) => readTypedNumber(typed, decimalMark))
     .pipe(z.number(t('errors.notANumber', { example: `85${decimalMark}5` })))
     .pipe(rule);
@@ -25,10 +29,12 @@ export const typedNumber = (rule: z.ZodType<number, number>, decimalMark: string
 /** Reads the form as it stands: each number, each field's error, and the entry if there are no errors. */
 export function readRefuel(draft: RefuelDraft, decimalMark: string, now = new Date()) {
   const { assetId, meterUnit, isFullTank, isBowser, meterNotWorking, position, seen } = draft;
-  const litres = typedNumber(litresSchema, decimalMark, t('refuel.litresRequired')).safeParse(draft.litres);
+  const litres = createNumberInputSchema(litresSchema, decimalMark, t('refuel.litresRequired')).safeParse(
+    draft.litres,
+  );
   const reading = meterNotWorking
     ? null
-    : typedNumber(readingSchema, decimalMark, READING_REQUIRED).safeParse(draft.reading);
+    : createNumberInputSchema(readingSchema, decimalMark, READING_REQUIRED).safeParse(draft.reading);
   const notes = notesSchema.safeParse(draft.notes);
   const occurredAt = draft.occurredAt ?? now.toISOString();
   const inFuture = occurredAt !== seen?.occurredAt && Date.parse(occurredAt) > now.getTime() + MINUTE;
