@@ -4,4 +4,8 @@ const createProject = (platform) => ({
   setupFiles: ['react-native-gesture-handler/jestSetup'],
 });
 
-module.exports = { projects: ['android', 'ios'].map(createProject), testTimeout: 120_000 };
+module.exports = {
+  projects: ['android', 'ios'].map(createProject),
+  maxWorkers: '100%',
+  testTimeout: 120_000,
+};

@@ -21,6 +21,7 @@ div:has(+ input[role='switch']) {
 }
 
 /* Tailwind's reset overrides placeholderTextColor. */
-::placeholder {
+::placeholder,
+:placeholder-shown {
   color: var(--placeholderTextColor) !important;
 }

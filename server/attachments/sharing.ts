@@ -1,4 +1,4 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq, inArray, or, sql } from 'drizzle-orm';
 
 import type { User } from '../../domain/account';
 import type { Parent } from '../../domain/attachment';
@@ -6,7 +6,7 @@ import { mayEditEntry, maySeeAlert, mayWorkOnAlert } from '../../domain/permissi
 import { findAlert } from '../alerts/read';
 import type { Queries } from '../db/connect';
 import { anyOf, within } from '../db/queries';
-import { attachments, entries } from '../db/schema';
+import { attachments, entries, users } from '../db/schema';
 
 /** What the user may do with an attachment's parent, or null while it has not arrived. */
 export async function rightsOn(db: Queries, user: User, { parentType, parentId }: Parent) {
@@ -21,7 +21,7 @@ export async function rightsOn(db: Queries, user: User, { parentType, parentId }
   return entry ? { see: true, change: mayEditEntry(user, entry) } : null;
 }
 
-/** Shares the uploads that came ahead of these new records, where they came from the record's author. */
+/** Shares the uploads that arrived before these new `parents`, if the uploader may edit the parent. */
 export async function shareEarlyUploads(
   tx: Queries,
   orgId: string,
@@ -30,6 +30,11 @@ export async function shareEarlyUploads(
 ) {
   if (parents.length === 0) return;
   const authors = Object.fromEntries(parents.map(({ id, userId }) => [id, userId]));
+  const isByAuthor = sql`${attachments.userId}::text = ${JSON.stringify(authors)}::jsonb ->> ${attachments.parentId}::text`;
+  const supervisorIds = tx
+    .select({ id: users.id })
+    .from(users)
+    .where(within(users, orgId, eq(users.role, 'supervisor')));
   await tx
     .update(attachments)
     .set({ shared: true })
@@ -39,7 +44,7 @@ export async function shareEarlyUploads(
         orgId,
         eq(attachments.parentType, parentType),
         anyOf(attachments.parentId, Object.keys(authors)),
-        sql`${attachments.userId}::text = ${JSON.stringify(authors)}::jsonb ->> ${attachments.parentId}::text`,
+        or(isByAuthor, inArray(attachments.userId, supervisorIds)),
       ),
     );
 }

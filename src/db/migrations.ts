@@ -65,7 +65,8 @@ const STEPS = [
     id text primary key, user_id text not null, parent_type text not null, parent_id text not null,
     kind text not null, mime text not null, name text, bytes integer not null, lat real, lng real,
     taken_at text not null, watermarked integer not null, uploaded integer not null,
-    removed integer not null, add_job_id integer, remove_job_id integer);
+    removed integer not null, add_job_id integer, remove_job_id integer,
+    is_reupload integer not null default 0);
   create index attachments_by_parent on attachments (parent_id);
   create index attachments_to_add on attachments (add_job_id) where add_job_id is not null;
   create index attachments_to_remove on attachments (remove_job_id) where remove_job_id is not null;

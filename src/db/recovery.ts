@@ -69,19 +69,26 @@ async function recoverEntry(turn: Turn, row: EntryRow, restored: Entry | null) {
 
   await unsend(turn, row.id);
   const queued = (await jobsOf(turn, row.id)).find((job) => job.work.kind !== 'files');
-  const wanted = queued ? afterWork(entryOf(turn, row), queued.work) : entryOf(turn, row);
-  if (!queued && sameState(stateOf(wanted), restored && stateOf(restored))) {
+  if (!restored && old.deleted && queued?.failure === 'conflict') {
+    // Sending the edit would undo the deletion, so the conflict stays open. Version 0 lets any server copy replace the row.
+    await turn.db.update(entries).set({ version: 0 }).where(eq(entries.id, row.id));
+    return;
+  }
+  const localEntry = queued ? afterWork(entryOf(turn, row), queued.work) : entryOf(turn, row);
+  if (!queued && sameState(stateOf(localEntry), restored && stateOf(restored))) {
     return restored ? upsertRows(turn, entries, [cleanRow(restored)]) : forgetEntries(turn, [row.id]);
   }
   await restartJobs(turn, eq(jobs.subjectId, row.id));
   const stillConflict = restored && queued?.failure === 'conflict';
   const baseVersion = stillConflict ? null : restoredBase(old, restored, queued?.baseVersion ?? old.version);
-  await queueChange(turn, { wanted, shadow: restored, baseVersion, event: 'requeued' });
+  await queueChange(turn, { localEntry, shadow: restored, baseVersion, event: 'requeued' });
 }
 
 async function recoverEntries(turn: Turn) {
   const { db } = turn;
-  const isOwn = sql`(${entries.userId} = ${turn.userId} or synced_at is not null or ${entries.id} in (select subject_id from jobs))`;
+  // Entries that this user created, changed or attached a file to.
+  const isOwn = sql`(${entries.userId} = ${turn.userId} or synced_at is not null or ${entries.id} in (
+    select subject_id from jobs union all select parent_id from attachments where user_id = ${turn.userId}))`;
   await db.delete(entries).where(not(isOwn));
   const own = await db
     .select({ row: entries, restored: restoredEntries.entry })
@@ -120,7 +127,7 @@ async function recoverAttachments(turn: Turn) {
     .where(and(isLost, eq(attachments.userId, turn.userId), hasParent));
   for (const attachment of own.filter((each) => held.has(fileNameOf(each)))) {
     const addJobId = await filesJobFor(turn, attachment);
-    await db.update(attachments).set({ addJobId }).where(eq(attachments.id, attachment.id));
+    await db.update(attachments).set({ addJobId, isReupload: true }).where(eq(attachments.id, attachment.id));
   }
   await db.delete(attachments).where(isLost);
 }

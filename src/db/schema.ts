@@ -125,6 +125,8 @@ export const attachments = sqliteTable('attachments', {
   removed: flag(),
   addJobId: integer(),
   removeJobId: integer(),
+  /** The server had accepted this file and lost it in a restore. Discarding its job must not drop it. */
+  isReupload: flag().default(false),
 });
 
 /** The files in this user's folder. */

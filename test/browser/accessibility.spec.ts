@@ -3,7 +3,7 @@ import { expect, test, type Page } from '@playwright/test';
 
 import { startTestServer } from '../support/server';
 import { AppDriver } from './support/AppDriver';
-import { runScreenTour } from './support/screenTour';
+import { visitAllScreens } from './support/visitScreens';
 
 const MIN_TARGET_SIZE = 48;
 
@@ -49,7 +49,7 @@ for (const options of VARIANTS) {
       expect.soft(await listSeriousViolations(app.page), `axe violations on ${name}`).toEqual([]);
       expect.soft(await listSmallTargets(app.page), `small targets on ${name}`).toEqual([]);
     }
-    await runScreenTour({ app, server, inspectScreen }).finally(() =>
+    await visitAllScreens({ app, server, inspectScreen }).finally(() =>
       Promise.all([app.close(), server.stop()]),
     );
   });

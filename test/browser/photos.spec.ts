@@ -167,3 +167,15 @@ test('the smaller photo quality setting limits photos to 1280 px', async ({ open
   await openFormWithReceipt(app, drawReceipt(2400, 1800).jpeg());
   expect((await sharp(await saveAndDownloadPhoto(app, fleet.supervisor)).metadata()).width).toBe(1280);
 });
+
+test('an upload in flight shows its progress', async ({ openApp, fleet }) => {
+  const app = await openApp(fleet.operator);
+  app.proxy.addFault(/^POST \/attachments/, {
+    type: 'delayResponse',
+    callback: () => app.page.waitForEvent('close'),
+  });
+  await openFormWithReceipt(app);
+  await app.saveRefuel();
+  await app.tapButton(/^TRK-014.*Syncing/);
+  await expect(app.page.getByRole('progressbar', { name: 'Uploading' })).toBeVisible();
+});

@@ -7,7 +7,7 @@ import { startTestServer } from '../support/server';
 import { AppDriver } from './support/AppDriver';
 import { getLaunchOptions } from './support/chromium';
 import prepareFakeCamera from './support/globalSetup';
-import { runScreenTour } from './support/screenTour';
+import { visitAllScreens } from './support/visitScreens';
 
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, '.data/screenshots');
 const ANIMATION_DURATION_MS = 350;
@@ -40,7 +40,7 @@ async function captureScreens(browser: Browser, layout: Layout, theme: 'dark' | 
   }
 
   try {
-    await runScreenTour({ app, server, inspectScreen });
+    await visitAllScreens({ app, server, inspectScreen });
   } catch (error) {
     await inspectScreen('failure');
     console.error(app.uncaughtErrors);

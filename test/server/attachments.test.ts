@@ -70,6 +70,17 @@ test.for([true, false])(
   },
 );
 
+test("an operator's early upload is not attached to a colleague's entry", async ({
+  operator,
+  supervisor,
+  asset,
+}) => {
+  const entryId = randomUUID();
+  await operator.uploadFile(entryId, buildJpegBytes());
+  await supervisor.put(`/entries/${entryId}`, { ...buildEntry(asset.id), version: 0 });
+  expect(await supervisor.listAttachments()).toEqual([]);
+});
+
 test('the same picture is kept as both receipt and meter photo', async ({ operator, asset }) => {
   const entry = await operator.createEntry(asset.id);
   const bytes = buildJpegBytes();

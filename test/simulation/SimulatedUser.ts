@@ -8,7 +8,8 @@ import { FaultyNetwork, type NetworkFault } from './FaultyNetwork';
 export const DELETED = 'deleted';
 
 /** Identifies a state of an entry. Each save writes a unique marker into `notes`. */
-const getMarker = (entry: Pick<EntryRow, 'deleted' | 'notes'>) => (entry.deleted ? DELETED : entry.notes);
+export const getMarker = (entry: Pick<EntryRow, 'deleted' | 'notes'>) =>
+  entry.deleted ? DELETED : entry.notes;
 
 /** A phone, its network, and a record of what its user did, which the invariants compare with the server. */
 export class SimulatedUser {

@@ -1,16 +1,16 @@
 import { eq } from 'drizzle-orm';
-import { compact, sortBy, sumBy, uniq } from 'es-toolkit';
+import { compact, difference, sortBy, sumBy, uniq } from 'es-toolkit';
 import { expect } from 'vitest';
 
 import { contentOf } from '../../domain/entry';
 import { alertEvents, assets, attachments, entries, entryRevisions } from '../../server/db/schema';
 import type { TestServer } from '../support/server';
-import { DELETED, type SimulatedUser } from './SimulatedUser';
+import { DELETED, getMarker, type SimulatedUser } from './SimulatedUser';
 
 type ServerState = Awaited<ReturnType<typeof readServerState>>;
 
 /** Reads the tables directly, so that a defect in the change feed cannot hide itself. */
-async function readServerState({ db }: TestServer, orgId: string) {
+export async function readServerState({ db }: TestServer, orgId: string) {
   const revisionRows = await db.select().from(entryRevisions).where(eq(entryRevisions.orgId, orgId));
   return {
     revisions: revisionRows.map((revision) => ({ ...revision, marker: revision.content?.notes ?? DELETED })),
@@ -144,4 +144,37 @@ export async function assertInvariants(server: TestServer, users: SimulatedUser[
     await assertPhoneMatchesServer(state, user);
     await assertTotalMatchesServer(state, user);
   }
+}
+
+async function listConflictMarkers(users: SimulatedUser[], entryId: string) {
+  const details = await Promise.all(users.map((user) => user.phone.repo.entries.find(entryId)));
+  const conflicts = compact(details.map((detail) => detail?.job)).filter((job) => job.failure === 'conflict');
+  return conflicts.map(({ work }) => (work.kind === 'putEntry' ? work.body.notes : DELETED));
+}
+
+/** Each entry of `expectedState` is on the server again with its photos, or a user is shown it as a conflict. */
+export async function assertStateRecovered(
+  server: TestServer,
+  users: SimulatedUser[],
+  expectedState: ServerState,
+) {
+  const state = await readServerState(server, users[0].member.session.user.orgId);
+  const removedPhotoIds = users.flatMap((user) => [...user.removedPhotos.keys()]);
+  for (const expected of expectedState.entries) {
+    const actual = state.entries.find(({ id }) => id === expected.id);
+    const markers = [
+      actual ? getMarker(actual) : DELETED,
+      ...(await listConflictMarkers(users, expected.id)),
+    ];
+    expect(markers, 'markers after the restore').toContain(getMarker(expected));
+    if (expected.deleted) continue;
+    expect(actual?.userId, 'author after the restore').toBe(expected.userId);
+    const localPhotos = await Promise.all(users.map((user) => user.phone.repo.attachments.of(expected.id)));
+    // A photo can be queued behind a conflict.
+    const queuedPhotoIds = listSortedIds(localPhotos.flat().filter((photo) => photo.addJobId !== null));
+    expect([...listLivePhotoIds(state, expected.id), ...queuedPhotoIds], 'photos after the restore').toEqual(
+      expect.arrayContaining(difference(listLivePhotoIds(expectedState, expected.id), removedPhotoIds)),
+    );
+  }
+  for (const user of users) await assertPhoneMatchesServer(state, user);
 }

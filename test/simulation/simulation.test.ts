@@ -1,90 +1,60 @@
 import { assert, asyncProperty } from 'fast-check';
 
-import { MINUTE } from '../../domain/limits';
+import { createBackup } from '../support/backup';
 import { test } from '../support/fixtures';
-import { createFleet, type Member } from '../support/fleet';
-import type { TestServer } from '../support/server';
-import { assertInvariants } from './invariants';
-import { schedule, type Step } from './schedule';
-import { SimulatedUser } from './SimulatedUser';
-import { saveEditForm, USER_ACTIONS } from './userActions';
+import { assertInvariants, assertStateRecovered, readServerState } from './invariants';
+import { schedule } from './schedule';
+import { startSimulation } from './simulation';
 
 const SEED = Number(process.env.SIMULATION_SEED ?? 1);
 const RUN_COUNT = Number(process.env.SIMULATION_RUNS ?? 40);
-const STEP_DURATION = MINUTE;
-const HEALING_ROUNDS = 3;
-
-async function runStep(step: Step, user: SimulatedUser, admin: Member) {
-  const { phone, network, openForm } = user;
-  phone.now += STEP_DURATION;
-  switch (step.type) {
-    case 'userAction':
-      // An open form covers the screen, so saving it is the user's next action.
-      user.openForm = null;
-      return openForm ? saveEditForm(user, openForm) : USER_ACTIONS[step.action](user, step.targetIndex);
-    case 'sync':
-      return user.runSync(step.faults, step.killAfterStatements);
-    case 'jumpClock':
-      phone.now += step.offsetMs;
-      return;
-    case 'restart':
-      return phone.restart();
-    case 'toggleOnline':
-      phone.isOnline = !phone.isOnline;
-      return;
-    case 'toggleActive':
-      user.isActive = !user.isActive;
-      return admin.updateUser(user.member.id, { active: user.isActive });
-    case 'deliverLateRequests':
-      return network.deliverLateRequests();
-  }
-}
-
-/** Removes every fault and lets the phones sync. No user taps Retry. */
-async function healFaults(users: SimulatedUser[], admin: Member) {
-  for (const user of users) await admin.updateUser(user.member.id, { active: true });
-  for (let round = 0; round < HEALING_ROUNDS; round++) {
-    for (const user of users) {
-      user.phone.isOnline = true;
-      user.phone.now += STEP_DURATION;
-      await user.runSync([], null);
-      await user.network.deliverLateRequests();
-      if (round === 0) await user.phone.worker.networkReturned();
-    }
-  }
-}
-
-async function runSchedule(server: TestServer, steps: Step[]) {
-  const { supervisor: admin, operator, asset, addMember } = await createFleet(server);
-  const members = [
-    operator,
-    await addMember('Day Supervisor', 'supervisor'),
-    await addMember('Night Supervisor', 'supervisor'),
-  ];
-  await operator.createEntry(asset.id, { notes: 'initial' });
-  await admin.raiseAlert();
-  await admin.assignAlert((await admin.raiseAlert()).id, operator.id);
-  const users = await Promise.all(members.map((member) => SimulatedUser.start(server.url, member)));
-
-  for (const step of steps) await runStep(step, users[step.phoneIndex], admin);
-  await healFaults(users, admin);
-  await assertInvariants(server, users);
-  for (const user of users) await user.phone.repo.close();
-}
+const RESTORE_RUN_COUNT = Math.ceil(RUN_COUNT / 10);
+const OPTIONS = {
+  seed: SEED,
+  unbiased: true,
+  includeErrorInReport: true,
+  endOnFailure: Boolean(process.env.CI),
+};
 
 test(
-  `no change is lost, duplicated or overwritten in ${RUN_COUNT} fault schedules (seed ${SEED})`,
+  `no change is lost, duplicated or overwritten in ${RUN_COUNT} fault schedules`,
   { timeout: 0 },
   async ({ server }) => {
-    await assert(
-      asyncProperty(schedule, (steps) => runSchedule(server, steps)),
-      {
-        seed: SEED,
-        numRuns: RUN_COUNT,
-        unbiased: true,
-        includeErrorInReport: true,
-        endOnFailure: Boolean(process.env.CI),
+    const property = asyncProperty(schedule, async (steps) => {
+      const simulation = await startSimulation(server);
+      await simulation.runSteps(steps);
+      await simulation.healFaults();
+      await assertInvariants(server, simulation.users);
+      await simulation.closePhones();
+    });
+    await assert(property, { ...OPTIONS, numRuns: RUN_COUNT });
+  },
+);
+
+test(
+  `phones resend what a restored server lacks in ${RESTORE_RUN_COUNT} fault schedules`,
+  { timeout: 0 },
+  async ({ server }) => {
+    const property = asyncProperty(
+      schedule,
+      schedule,
+      schedule,
+      async (beforeBackup, afterBackup, afterRestore) => {
+        const simulation = await startSimulation(server);
+        await simulation.runSteps(beforeBackup);
+        const restoreBackup = await createBackup(server);
+        await simulation.runSteps(afterBackup);
+        await simulation.healFaults();
+        const expectedState = await readServerState(server, simulation.admin.session.user.orgId);
+
+        await restoreBackup();
+        await simulation.runSteps(afterRestore.filter((step) => step.type !== 'userAction'));
+        await simulation.healFaults();
+
+        await assertStateRecovered(server, simulation.users, expectedState);
+        await simulation.closePhones();
       },
     );
+    await assert(property, { ...OPTIONS, numRuns: RESTORE_RUN_COUNT });
   },
 );

@@ -1,41 +1,7 @@
 import { expect } from 'vitest';
 
-import { renewEpoch } from '../../server/changes/epoch';
+import { createBackup } from '../support/backup';
 import { test } from '../support/fixtures';
-import type { TestServer } from '../support/server';
-
-/** In foreign-key order. */
-const TABLES = [
-  'organisations',
-  'users',
-  'sessions',
-  'assets',
-  'asset_aliases',
-  'entries',
-  'entry_revisions',
-  'attachments',
-  'alerts',
-  'alert_events',
-];
-
-/** Copies the tables and the change sequence. Returns a function that restores them and renews the epoch. */
-async function createBackup({ database, db }: TestServer) {
-  const copyStatements = TABLES.map((table) => `create table backup.${table} as table ${table};`);
-  await database.queryRows(
-    `drop schema if exists backup cascade; create schema backup; ${copyStatements.join('')}`,
-  );
-  const [{ last_value: sequenceValue }] = await database.queryRows('select last_value from change_seq');
-
-  return async function restoreBackup() {
-    const insertStatements = TABLES.map(
-      (table) => `insert into ${table} overriding system value table backup.${table};`,
-    );
-    await database.queryRows(
-      `truncate ${TABLES.join()} cascade; ${insertStatements.join('')} select setval('change_seq', ${sequenceValue})`,
-    );
-    await renewEpoch(db);
-  };
-}
 
 test('a phone resends an entry and its photo that the backup lacks', async ({
   server,
@@ -138,4 +104,44 @@ test('an entry for a lost asset is sent after a supervisor phone resends the ass
     assetId: lostAsset.id,
     userId: operator.id,
   });
+});
+
+test('discarding a conflict after a restore still resends a previously accepted photo', async ({
+  server,
+  phone,
+  asset,
+  operator,
+  supervisor,
+}) => {
+  const entry = await operator.createEntry(asset.id);
+  await phone.sync();
+  const restoreBackup = await createBackup(server);
+  await phone.editEntry(entry.id, { litres: 90 }, { added: [await phone.createPhoto()] });
+  await phone.sync();
+  await restoreBackup();
+  await supervisor.editEntry(entry, { litres: 70 });
+  await phone.sync();
+
+  await phone.repo.queue.discard((await phone.getEntry(entry.id)).job!.id);
+  await phone.sync();
+
+  expect(await supervisor.listAttachments()).toMatchObject([{ removed: false }]);
+});
+
+test("a supervisor's photo on a colleague's lost entry is resent", async ({
+  server,
+  supervisorPhone: phone,
+  asset,
+  operator,
+}) => {
+  const restoreBackup = await createBackup(server);
+  const entry = await operator.createEntry(asset.id);
+  await phone.sync();
+  await phone.editEntry(entry.id, {}, { added: [await phone.createPhoto()] });
+  await phone.sync();
+
+  await restoreBackup();
+  await phone.sync();
+
+  expect(await operator.listAttachments()).toMatchObject([{ parentId: entry.id }]);
 });

@@ -49,18 +49,23 @@ export async function removeAttachment(turn: Turn, id: string) {
     .where(eq(jobs.failedFileId, id));
 }
 
-/** For a discarded job: what it added goes, and what it would have removed stays. */
-export async function undoFilesOf(turn: Turn, job: Job) {
+/** Reverts the attachment additions and removals of a discarded `job`. Its re-uploads move to a new job. */
+export async function revertFileChanges(turn: Turn, job: Job) {
   const { db } = turn;
-  const itsRemoval = eq(attachments.removeJobId, job.id);
-  const unwanted = await db
+  const isRemovedByJob = eq(attachments.removeJobId, job.id);
+  const affectedRows = await db
     .select()
     .from(attachments)
-    .where(or(eq(attachments.addJobId, job.id), and(itsRemoval, eq(attachments.removed, true))));
-  await db.update(attachments).set({ removeJobId: null }).where(itsRemoval);
-  for (const attachment of unwanted) {
-    await dropFile(turn, attachment.id);
-    if (attachment.uploaded) await queueRemoval(turn, attachment);
+    .where(or(eq(attachments.addJobId, job.id), and(isRemovedByJob, eq(attachments.removed, true))));
+  await db.update(attachments).set({ removeJobId: null }).where(isRemovedByJob);
+  for (const attachment of affectedRows) {
+    if (attachment.isReupload && !attachment.removed && job.failure === 'conflict') {
+      const addJobId = await filesJobFor(turn, attachment);
+      await db.update(attachments).set({ addJobId }).where(eq(attachments.id, attachment.id));
+    } else {
+      await dropFile(turn, attachment.id);
+      if (attachment.uploaded) await queueRemoval(turn, attachment);
+    }
   }
 }
 

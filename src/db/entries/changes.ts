@@ -35,17 +35,17 @@ export const afterWork = (entry: Entry, work: Work): Entry => ({
 });
 
 interface Change {
-  wanted: Entry;
+  localEntry: Entry;
   shadow: Entry | null;
   /** Null when the server's copy has moved on from what the user saw, which makes this a conflict. */
   baseVersion: number | null;
   event: SyncEvent;
 }
 
-export async function queueChange(turn: Turn, { wanted, shadow, baseVersion, event }: Change) {
-  const { id, assetId, loggedAt, userId } = wanted;
-  const body = { ...contentOf(wanted), loggedAt, loggedBy: userId === turn.userId ? undefined : userId };
-  const work: Work = wanted.deleted ? { kind: 'deleteEntry' } : { kind: 'putEntry', body };
+export async function queueChange(turn: Turn, { localEntry, shadow, baseVersion, event }: Change) {
+  const { id, assetId, loggedAt, userId } = localEntry;
+  const body = { ...contentOf(localEntry), loggedAt, loggedBy: userId === turn.userId ? undefined : userId };
+  const work: Work = localEntry.deleted ? { kind: 'deleteEntry' } : { kind: 'putEntry', body };
   const jobId = await enqueue(turn, {
     subject: 'entry',
     subjectId: id,
@@ -53,7 +53,7 @@ export async function queueChange(turn: Turn, { wanted, shadow, baseVersion, eve
     assetId,
     baseVersion: baseVersion ?? 0,
   });
-  await upsertRows(turn, entries, [{ ...cleanRow(wanted), dirty: true, shadow }]);
+  await upsertRows(turn, entries, [{ ...cleanRow(localEntry), dirty: true, shadow }]);
   await logJobs(turn, eq(jobs.id, jobId), event);
   if (baseVersion !== null) return;
   await failJob(turn, jobId, { failure: 'conflict', lastError: CONFLICT_MESSAGE });
@@ -69,7 +69,7 @@ async function baseOf(turn: Turn, row: EntryRow, seen: EntryContent | null) {
 
 async function revise(turn: Turn, row: EntryRow, content: EntryContent | null, seen: EntryContent | null) {
   await queueChange(turn, {
-    wanted: { ...entryOf(turn, row), ...content, deleted: !content },
+    localEntry: { ...entryOf(turn, row), ...content, deleted: !content },
     shadow: serverCopyOf(turn, row),
     baseVersion: await baseOf(turn, row, seen),
     event: content ? 'edited' : 'deleted',
@@ -79,8 +79,8 @@ async function revise(turn: Turn, row: EntryRow, content: EntryContent | null, s
 function create(turn: Turn, id: string, content: EntryContent) {
   const { orgId, userId, now } = turn;
   const times = { loggedAt: now, receivedAt: now, updatedAt: now };
-  const wanted = { ...content, ...times, id, orgId, userId, version: 0, deleted: false, edits: [] };
-  return queueChange(turn, { wanted, shadow: null, baseVersion: 0, event: 'saved' });
+  const localEntry = { ...content, ...times, id, orgId, userId, version: 0, deleted: false, edits: [] };
+  return queueChange(turn, { localEntry, shadow: null, baseVersion: 0, event: 'saved' });
 }
 
 /** An asset can be merged into another while a form for it is open. */
@@ -122,7 +122,7 @@ export async function reapplyEntry(turn: Turn, id: string, seenVersion: number) 
   const shadow = entryOf(turn, row);
   await restartJobs(turn, eq(jobs.id, job.id));
   await queueChange(turn, {
-    wanted: afterWork(shadow, job.work),
+    localEntry: afterWork(shadow, job.work),
     shadow,
     baseVersion: seenVersion,
     event: 'reapplied',

@@ -2,7 +2,7 @@ import { and, eq, inArray, ne, or, type SQL } from 'drizzle-orm';
 
 import { alertsSettled, rebaseActions } from '../alerts/cache';
 import { assetsSettled } from '../assets/changes';
-import { dropFile, undoFilesOf } from '../attachments/changes';
+import { dropFile, revertFileChanges } from '../attachments/changes';
 import { entriesSettled } from '../entries/receive';
 import { attachments, jobs } from '../schema';
 import { among, idsOf } from '../sql';
@@ -81,6 +81,6 @@ export async function discardJob(turn: Turn, id: number) {
     .delete(jobs)
     .where(wasRaising ? eq(jobs.subjectId, job.subjectId) : refused)
     .returning();
-  for (const each of dropped) await undoFilesOf(turn, each);
+  for (const each of dropped) await revertFileChanges(turn, each);
   await updateSubjects(turn, unanswered([job]));
 }

@@ -7,7 +7,7 @@ import { buildPdf, drawReceipt } from '../../support/sampleFiles';
 import type { TestServer } from '../../support/server';
 import { expect, type AppDriver } from './AppDriver';
 
-interface Tour {
+interface VisitContext {
   app: AppDriver;
   server: TestServer;
   /** Called once per screen, after it has rendered. */
@@ -23,7 +23,7 @@ async function seedServer(server: TestServer) {
 
 /** Taps `buttonName`, waits for `expectedText` and inspects the screen. */
 async function visitScreen(
-  { app, inspectScreen }: Tour,
+  { app, inspectScreen }: VisitContext,
   name: string,
   buttonName: string | RegExp,
   expectedText: string | RegExp,
@@ -33,23 +33,23 @@ async function visitScreen(
   await inspectScreen(name);
 }
 
-async function tourSignIn(tour: Tour) {
-  const { app, server, inspectScreen } = tour;
+async function visitSignInScreens(context: VisitContext) {
+  const { app, server, inspectScreen } = context;
   await app.expectText('Works offline');
   await inspectScreen('sign-in');
   await app.signIn('new@brimlog.test', server.mail.getCode);
   await app.expectText('Join a team');
   await inspectScreen('onboarding');
-  await visitScreen(tour, 'verify-code', 'Back', 'Enter your code');
+  await visitScreen(context, 'verify-code', 'Back', 'Enter your code');
   await app.tapButton('Back');
   await app.signIn(TEST_LOGINS.supervisor.contact, server.mail.getCode);
   await app.expectText(/^Last synced/);
   await inspectScreen('home');
 }
 
-async function tourRefuel(tour: Tour) {
-  const { app, inspectScreen } = tour;
-  await visitScreen(tour, 'asset-picker', 'New refuel', 'Crew bus');
+async function visitRefuelScreens(context: VisitContext) {
+  const { app, inspectScreen } = context;
+  await visitScreen(context, 'asset-picker', 'New refuel', 'Crew bus');
   await app.searchAssets('TRK-999');
   await app.expectText('Asset not found');
   await inspectScreen('asset-not-found');
@@ -61,7 +61,7 @@ async function tourRefuel(tour: Tour) {
   await app.tapButton('Camera: Meter photo');
   await app.waitForCameraFrame();
   await inspectScreen('camera');
-  await visitScreen(tour, 'camera-review', 'Take photo', 'Retake');
+  await visitScreen(context, 'camera-review', 'Take photo', 'Retake');
   await app.tapButton('Use photo');
   await app.pickFile('Gallery: Receipt photo', {
     name: 'receipt.jpg',
@@ -76,7 +76,7 @@ async function tourRefuel(tour: Tour) {
   await expect(app.getButton(/^Open: /)).toHaveCount(3);
   await app.getField('Notes').fill('Pump 4');
   await inspectScreen('refuel-photos');
-  await visitScreen(tour, 'refuel-when', 'When: Now', 'Date');
+  await visitScreen(context, 'refuel-when', 'When: Now', 'Date');
   await app.tapButton('Done');
 
   await app.goOffline();
@@ -87,93 +87,93 @@ async function tourRefuel(tour: Tour) {
   await app.expectCounts({ Pending: 0, Syncing: 0 });
 }
 
-async function tourEntries(tour: Tour) {
-  const { app } = tour;
-  await visitScreen(tour, 'entries', 'See all', /^Total/);
-  await visitScreen(tour, 'entries-dates', 'Dates', 'Last month');
+async function visitEntryScreens(context: VisitContext) {
+  const { app } = context;
+  await visitScreen(context, 'entries', 'See all', /^Total/);
+  await visitScreen(context, 'entries-dates', 'Dates', 'Last month');
   await app.tapButton('Close');
-  await visitScreen(tour, 'entries-assets', 'Asset', 'Crew bus');
+  await visitScreen(context, 'entries-assets', 'Asset', 'Crew bus');
   await app.tapButton('Close');
-  await visitScreen(tour, 'entry', /Synced.*242\.9/, 'Sync history');
-  await visitScreen(tour, 'viewer', 'Open: Receipt photo', 'Save to device');
+  await visitScreen(context, 'entry', /Synced.*242\.9/, 'Sync history');
+  await visitScreen(context, 'viewer', 'Open: Receipt photo', 'Save to device');
   await app.tapButton('Back');
-  await visitScreen(tour, 'viewer-pdf', 'Open: invoice.pdf', 'Page 1 of 2');
+  await visitScreen(context, 'viewer-pdf', 'Open: invoice.pdf', 'Page 1 of 2');
   await app.tapButton('Back');
 }
 
-async function tourConflict(tour: Tour, supervisor: Member) {
-  const { app } = tour;
+async function visitConflictScreens(context: VisitContext, supervisor: Member) {
+  const { app } = context;
   await app.tapButton('Edit');
   await app.getField('Litres').fill('245');
   const entry = (await supervisor.listEntries()).find(({ notes }) => notes === 'Pump 4');
   await supervisor.editEntry(entry, { litres: 248.2, isBowser: true });
-  await visitScreen(tour, 'home-failed', 'Save', '1 change was not sent');
+  await visitScreen(context, 'home-failed', 'Save', '1 change was not sent');
   await app.tapButton('Review');
-  await visitScreen(tour, 'entry-conflict', /^TRK-014.*Failed/, 'Changed by someone else');
-  await visitScreen(tour, 'conflict', 'Compare both copies', 'Litres differs');
+  await visitScreen(context, 'entry-conflict', /^TRK-014.*Failed/, 'Changed by someone else');
+  await visitScreen(context, 'conflict', 'Compare both copies', 'Litres differs');
   await app.tapButton('Re-apply mine');
   await app.expectText('Sync history');
   await app.tapButton('Back');
 }
 
-async function tourAlerts(tour: Tour) {
-  const { app, inspectScreen } = tour;
+async function visitAlertScreens(context: VisitContext) {
+  const { app, inspectScreen } = context;
   await app.openTab('Alerts');
   await app.expectText(/fuel card/);
   await inspectScreen('alerts-mine');
   await app.selectOption(/^All/);
   await app.expectText('Fuel is low');
   await inspectScreen('alerts');
-  await visitScreen(tour, 'alert-new', 'New alert', 'Description');
+  await visitScreen(context, 'alert-new', 'New alert', 'Description');
   await app.tapButton('Back');
-  await visitScreen(tour, 'alert', /^More fuel/, 'History');
-  await visitScreen(tour, 'alert-assign', 'Reassign', 'Colleague');
+  await visitScreen(context, 'alert', /^More fuel/, 'History');
+  await visitScreen(context, 'alert-assign', 'Reassign', 'Colleague');
   await app.tapButton('Back');
-  await visitScreen(tour, 'alert-resolve', 'Resolve', 'Set to Resolved');
+  await visitScreen(context, 'alert-resolve', 'Resolve', 'Set to Resolved');
   await app.tapButton('Back');
   await app.tapButton('Back');
 }
 
-async function tourAssets(tour: Tour) {
-  const { app, inspectScreen } = tour;
+async function visitAssetScreens(context: VisitContext) {
+  const { app, inspectScreen } = context;
   await app.openTab('Assets');
   await app.expectText('Live now');
   await inspectScreen('assets-live');
   await app.selectOption('Manage');
   await app.expectText('Crew bus');
   await inspectScreen('assets-manage');
-  await visitScreen(tour, 'labels', 'QR labels', 'Print');
+  await visitScreen(context, 'labels', 'QR labels', 'Print');
   await app.tapButton('Back');
-  await visitScreen(tour, 'asset', /^TRK-014/, 'Consumption trend');
-  await visitScreen(tour, 'asset-edit', 'Edit', 'Asset code');
+  await visitScreen(context, 'asset', /^TRK-014/, 'Consumption trend');
+  await visitScreen(context, 'asset-edit', 'Edit', 'Asset code');
   await app.tapButton('Back');
   await app.tapButton('Back');
 }
 
-async function tourSettings(tour: Tour) {
-  const { app } = tour;
+async function visitSettingsScreens(context: VisitContext) {
+  const { app } = context;
   await app.openTab('Home');
-  await visitScreen(tour, 'settings', 'Settings', 'Photo quality');
-  await visitScreen(tour, 'people', /^People/, 'Your team');
-  await visitScreen(tour, 'person', /^Day Driver/, TEST_LOGINS.driver.contact);
-  await visitScreen(tour, 'confirmation', 'Deactivate', 'Deactivate this person?');
+  await visitScreen(context, 'settings', 'Settings', 'Photo quality');
+  await visitScreen(context, 'people', /^People/, 'Your team');
+  await visitScreen(context, 'person', /^Day Driver/, TEST_LOGINS.driver.contact);
+  await visitScreen(context, 'confirmation', 'Deactivate', 'Deactivate this person?');
   await app.tapButton('Cancel');
   await app.tapButton('Back');
   await app.tapButton('Back');
-  await visitScreen(tour, 'trackers', /^Tracker key/, 'Make a new key');
+  await visitScreen(context, 'trackers', /^Tracker key/, 'Make a new key');
   await app.tapButton('Back');
-  await visitScreen(tour, 'rename', /^Your name/, 'Save');
+  await visitScreen(context, 'rename', /^Your name/, 'Save');
 }
 
 /** Seeds an empty server with the sample fleet and visits each screen as its supervisor. */
-export async function runScreenTour(tour: Tour) {
-  const supervisor = await seedServer(tour.server);
-  await tour.app.start();
-  await tourSignIn(tour);
-  await tourRefuel(tour);
-  await tourEntries(tour);
-  await tourConflict(tour, supervisor);
-  await tourAlerts(tour);
-  await tourAssets(tour);
-  await tourSettings(tour);
+export async function visitAllScreens(context: VisitContext) {
+  const supervisor = await seedServer(context.server);
+  await context.app.start();
+  await visitSignInScreens(context);
+  await visitRefuelScreens(context);
+  await visitEntryScreens(context);
+  await visitConflictScreens(context, supervisor);
+  await visitAlertScreens(context);
+  await visitAssetScreens(context);
+  await visitSettingsScreens(context);
 }
