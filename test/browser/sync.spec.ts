@@ -78,6 +78,8 @@ test('a conflict between two users shows both copies and re-applies in one tap',
   await fleet.supervisor.editEntry(entry, { litres: 70 });
   await app.saveRefuel();
 
+  await app.tapButton('Retry failed');
+  await app.expectText('1 entry');
   await app.tapButton(/^TRK-014.*Failed/);
   await app.tapButton('Compare both copies');
   for (const text of ['Litres differs', '70 L', '90 L']) await app.expectText(text);

@@ -15,6 +15,15 @@ export function FailedChangesBanner() {
 
   const openFailedEntries = () =>
     navigation.navigate('Tabs', { screen: 'Entries', params: { filter: { state: 'failed' } } });
+  function retryOrReview() {
+    retryFailed.mutate(undefined, {
+      // Conflicts are never retried, so if nothing else failed, the list is the only useful next step.
+      onSuccess(retriedJobs) {
+        if (retriedJobs.length === 0) openFailedEntries();
+      },
+    });
+  }
+
   return (
     <Banner
       icon="exclamation-circle"
@@ -22,7 +31,7 @@ export function FailedChangesBanner() {
       title={t('home.failedTitle', { count })}
       message={t('home.failedMessage')}
     >
-      <Button icon="redo" label={t('home.retryFailed')} onPress={retryFailed.mutate} className="grow" />
+      <Button icon="redo" label={t('home.retryFailed')} onPress={retryOrReview} className="grow" />
       <Button variant="secondary" label={t('home.review')} onPress={openFailedEntries} className="grow" />
     </Banner>
   );
