@@ -6,6 +6,6 @@ declare module '*.png' {
 declare module 'pdfjs-dist/legacy/build/pdf.worker.mjs';
 
 declare module '*.wasm' {
-  const url: string;
-  export default url;
+  const asset: number;
+  export default asset;
 }

@@ -1,15 +1,7 @@
 import { createStore, del, get, keys, set } from 'idb-keyval';
 
 import type { FileStore } from '../../src/device/files';
-
-function readAsDataUrl(blob: Blob) {
-  return new Promise<string>((resolve, reject) => {
-    const reader = new FileReader();
-    reader.onload = () => resolve(String(reader.result));
-    reader.onerror = () => reject(reader.error);
-    reader.readAsDataURL(blob);
-  });
-}
+import { encodeBase64 } from './base64';
 
 /** Stand-in for the documents directory. Files are kept in IndexedDB, so they survive a reload. */
 export function openFileStore(directoryName: string): FileStore {
@@ -39,8 +31,7 @@ export function openFileStore(directoryName: string): FileStore {
     async base64(name) {
       const blob = await readBlob(name);
       if (!blob) throw new Error(`File not found: directoryName=${directoryName} name=${name}`);
-      const dataUrl = await readAsDataUrl(blob);
-      return dataUrl.slice(dataUrl.indexOf(',') + 1);
+      return encodeBase64(blob);
     },
     formPart: readBlob,
     list: () => keys<string>(store),

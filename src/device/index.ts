@@ -18,6 +18,7 @@ export type Device = typeof portableAdapters & {
   serverUrl: string;
   background: Background;
   openFileStore: (name: string) => FileStore;
+  readBundledAsset: (assetModule: number) => Promise<string>;
   outlets: Outlets;
   DateField: ComponentType<DateFieldProps>;
 };

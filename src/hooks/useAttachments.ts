@@ -2,7 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { t } from 'i18next';
 
 import { EXTENSION } from '../../domain/attachment';
-import { fileNameOf, type AttachedFile, type FileSize } from '../db/attachments/files';
+import { type AttachedFile, type FileSize } from '../db/attachments/files';
 import { showError, showToast } from '../store/prompts';
 import { useIsOffline } from '../store/syncStatus';
 import { fileStamp } from '../utils/dates';
@@ -19,15 +19,6 @@ export function useFileUri(file: AttachedFile, size: FileSize) {
     queryFn: () => cache.load(file, size),
     placeholderData: (previous, query) => (query?.queryKey[1] === file.id ? previous : undefined),
     enabled: size === 'full' || !isPdf(file),
-    gcTime: 0,
-  });
-}
-
-export function useFileBase64(file: AttachedFile) {
-  const { files } = useWorkspace();
-  return useQuery({
-    queryKey: ['base64', file.id],
-    queryFn: () => files.base64(fileNameOf(file)),
     gcTime: 0,
   });
 }

@@ -3,7 +3,7 @@
 import type { DOMProps } from 'expo/dom';
 import { useEffect, useEffectEvent } from 'react';
 
-import { renderPdfPage } from './renderPdfPage';
+import { renderPdfPage, type RenderRequest } from './renderPdfPage';
 
 export interface RenderResult {
   pageNumber: number;
@@ -13,20 +13,18 @@ export interface RenderResult {
   imageUri: string | null;
 }
 
-interface PdfRendererProps {
-  base64: string;
-  pageNumber: number;
+interface PdfRendererProps extends RenderRequest {
   onResult: (result: RenderResult) => Promise<void>;
   dom?: DOMProps;
 }
 
 /** Runs in a hidden web view, because pdf.js requires a canvas. */
-export default function PdfRenderer({ base64, pageNumber, onResult }: PdfRendererProps) {
+export default function PdfRenderer({ pdfBase64, decoderBase64, pageNumber, onResult }: PdfRendererProps) {
   const reportResult = useEffectEvent(onResult);
 
   useEffect(() => {
     let isCancelled = false;
-    void renderPdfPage(base64, pageNumber)
+    void renderPdfPage({ pdfBase64, decoderBase64, pageNumber })
       .catch(() => ({ pageCount: 0, imageUri: null }))
       .then((page) => {
         if (!isCancelled) void reportResult({ ...page, pageNumber });
@@ -34,7 +32,7 @@ export default function PdfRenderer({ base64, pageNumber, onResult }: PdfRendere
     return () => {
       isCancelled = true;
     };
-  }, [base64, pageNumber]);
+  }, [pdfBase64, decoderBase64, pageNumber]);
 
   return null;
 }

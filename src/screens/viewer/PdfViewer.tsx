@@ -1,3 +1,5 @@
+import { useQuery } from '@tanstack/react-query';
+import jpeg2000Decoder from 'pdfjs-dist/wasm/openjpeg.wasm';
 import { lazy, Suspense, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,17 +8,31 @@ import { AppText } from '../../components/AppText';
 import { ErrorBanner } from '../../components/Banner';
 import { IconButton } from '../../components/Button';
 import { Spinner } from '../../components/Spinner';
-import type { AttachedFile } from '../../db/attachments/files';
-import { useFileBase64 } from '../../hooks/useAttachments';
+import { fileNameOf, type AttachedFile } from '../../db/attachments/files';
+import { useDevice } from '../../hooks/useDevice';
+import { useWorkspace } from '../../hooks/useWorkspace';
 import type { RenderResult } from './PdfRenderer';
 import { ZoomableImage } from './ZoomableImage';
 
 const PdfRenderer = lazy(() => import('./PdfRenderer'));
 
+function useRendererInput(file: AttachedFile) {
+  const { files } = useWorkspace();
+  const { readBundledAsset } = useDevice();
+  return useQuery({
+    queryKey: ['pdfRendererInput', file.id],
+    queryFn: async () => ({
+      pdfBase64: await files.base64(fileNameOf(file)),
+      decoderBase64: await readBundledAsset(jpeg2000Decoder),
+    }),
+    gcTime: 0,
+  });
+}
+
 /** Displays one page at a time as an image, so that photos and PDFs share the zoom gestures. */
 export function PdfViewer({ file }: { file: AttachedFile }) {
   const { t } = useTranslation();
-  const { data: base64, isError } = useFileBase64(file);
+  const { data: input, isError } = useRendererInput(file);
   const [pageNumber, setPageNumber] = useState(1);
   const [result, setResult] = useState<RenderResult>();
   const pageCount = result?.pageCount ?? 0;
@@ -26,13 +42,9 @@ export function PdfViewer({ file }: { file: AttachedFile }) {
   return (
     <View className="flex-1">
       <View aria-hidden className="absolute h-0.5 w-0.5 overflow-hidden">
-        {base64 && (
+        {input && (
           <Suspense>
-            <PdfRenderer
-              base64={base64}
-              pageNumber={pageNumber}
-              onResult={async (value) => setResult(value)}
-            />
+            <PdfRenderer {...input} pageNumber={pageNumber} onResult={async (value) => setResult(value)} />
           </Suspense>
         )}
       </View>

@@ -1,36 +1,29 @@
 // Importing the worker module makes pdf.js run on the calling thread instead of fetching a worker script.
 import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
 
-import axios from 'axios';
 import { getDocument } from 'pdfjs-dist/legacy/build/pdf.mjs';
-import jbig2DecoderUrl from 'pdfjs-dist/wasm/jbig2.wasm';
-import jpeg2000DecoderUrl from 'pdfjs-dist/wasm/openjpeg.wasm';
 
 const LONG_EDGE_PIXELS = 2400;
 const JPEG_QUALITY = 0.9;
 
-const DECODER_URLS: Record<string, string | undefined> = {
-  'jbig2.wasm': jbig2DecoderUrl,
-  'openjpeg.wasm': jpeg2000DecoderUrl,
-};
-
-/** Gives pdf.js the bundled image decoders that scanned documents require. */
-class BundledDataFactory {
-  async fetch({ filename }: { filename: string }) {
-    const url = DECODER_URLS[filename];
-    if (!url) throw new Error(`pdf.js resource is not bundled: filename=${filename}`);
-    // XMLHttpRequest, which axios uses, can read the web view's file: URLs. fetch cannot.
-    const response = await axios.get<ArrayBuffer>(url, { responseType: 'arraybuffer' });
-    return new Uint8Array(response.data);
-  }
+export interface RenderRequest {
+  pdfBase64: string;
+  /** The JPEG 2000 decoder's WebAssembly. It is passed in because the iOS web view cannot fetch bundled files. */
+  decoderBase64: string;
+  pageNumber: number;
 }
 
-export async function renderPdfPage(base64: string, pageNumber: number) {
-  const loadingTask = getDocument({
-    data: atob(base64),
-    useWorkerFetch: false,
-    BinaryDataFactory: BundledDataFactory,
-  });
+export async function renderPdfPage({ pdfBase64, decoderBase64, pageNumber }: RenderRequest) {
+  /** pdf.js falls back to its JavaScript decoders and to system fonts for every other resource. */
+  class BinaryDataFactory {
+    async fetch({ filename }: { filename: string }) {
+      if (filename !== 'openjpeg.wasm')
+        throw new Error(`pdf.js resource is not bundled: filename=${filename}`);
+      return Uint8Array.from(atob(decoderBase64), (character) => character.charCodeAt(0));
+    }
+  }
+
+  const loadingTask = getDocument({ data: atob(pdfBase64), useWorkerFetch: false, BinaryDataFactory });
   try {
     const pdf = await loadingTask.promise;
     const page = await pdf.getPage(pageNumber);
