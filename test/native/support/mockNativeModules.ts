@@ -56,3 +56,6 @@ jest.mock('expo-sqlite', () => ({
 
 // Metro compiles this file in a real build. Tests call registerNativeStyles instead.
 jest.mock('../../../global.css', () => ({}));
+
+// Metro turns this file into an asset id.
+jest.mock('pdfjs-dist/wasm/openjpeg.wasm', () => 1);
