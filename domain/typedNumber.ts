@@ -20,3 +20,7 @@ export function readTypedNumber(typed: string, localeDecimal: string): number | 
   if (!(whole + fraction) || !(/^\d*$/.test(whole) || wellGrouped)) return null;
   return Number(`0${whole.replace(/\D/g, '')}.${fraction}`);
 }
+
+/** Formats `value` without grouping, as it would be typed. Null becomes an empty string. */
+export const formatTypedNumber = (value: number | null, decimalMark: string) =>
+  String(value ?? '').replace('.', decimalMark);

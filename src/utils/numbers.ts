@@ -2,6 +2,7 @@ import { getLocales } from 'expo-localization';
 
 import { UNIT_SYMBOL, type MeterUnit } from '../../domain/asset';
 import { RATE_SYMBOL } from '../../domain/consumption';
+import { formatTypedNumber } from '../../domain/typedNumber';
 
 // The phone's own separators, which the user can set apart from its language.
 const [{ decimalSeparator, digitGroupingSeparator }] = getLocales();
@@ -26,4 +27,4 @@ export const formatRate = (rate: number, unit: MeterUnit) => `${formatNumber(rat
 export const formatUnmistakably = (value: number) => localised(EXACT.format(value), '\u00a0');
 
 /** As it would be typed into a field. */
-export const formatForField = (value: number | null) => String(value ?? '').replace('.', DECIMAL_MARK);
+export const formatForField = (value: number | null) => formatTypedNumber(value, DECIMAL_MARK);

@@ -2,6 +2,7 @@ import { t } from 'i18next';
 import { unparse } from 'papaparse';
 
 import { UNIT_SYMBOL } from '../../../domain/asset';
+import { formatTypedNumber } from '../../../domain/typedNumber';
 import type { EntryView } from '../../db/entries/queries';
 import { formatStamp } from '../../utils/dates';
 
@@ -17,7 +18,7 @@ const asText = (text: string) => (FORMULA.test(text) || NUMBER_OR_DATE.test(text
 /** Where the decimal mark is a comma, spreadsheets expect semicolons between the fields. */
 export function entriesCsv(views: EntryView[], decimalMark: string) {
   const commas = decimalMark === ',';
-  const number = (value: number | null) => (commas ? String(value ?? '').replace('.', ',') : value);
+  const number = (value: number | null) => (commas ? formatTypedNumber(value, ',') : value);
   const [yes, no] = [t('common.yes'), t('common.no')];
   const states = t('states', { returnObjects: true });
 

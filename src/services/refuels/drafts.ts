@@ -3,6 +3,7 @@ import { isEqual, pick } from 'es-toolkit';
 import type { Asset } from '../../../domain/asset';
 import { contentOf, type EntryContent } from '../../../domain/entry';
 import { MINUTE } from '../../../domain/limits';
+import { formatTypedNumber } from '../../../domain/typedNumber';
 import type { AttachedFile } from '../../db/attachments/files';
 import type { RefuelDraft } from '../../db/entries/draft';
 
@@ -37,14 +38,13 @@ export function createNewDraft(id: string, asset: Pick<Asset, 'id' | 'meterUnit'
 
 export function createEditDraft(id: string, entry: EntryContent, decimalMark: string): RefuelDraft {
   const { lat, lng, litres, meterReading, ...copiedFields } = contentOf(entry);
-  const formatInput = (value: number | null) => String(value ?? '').replace('.', decimalMark);
   return {
     ...EMPTY_INPUT,
     ...copiedFields,
     id,
     seen: contentOf(entry),
-    litres: formatInput(litres),
-    reading: formatInput(meterReading),
+    litres: formatTypedNumber(litres, decimalMark),
+    reading: formatTypedNumber(meterReading, decimalMark),
     position: lat === null || lng === null ? null : { lat, lng },
     openedAt: new Date().toISOString(),
   };
